@@ -1,0 +1,50 @@
+import helmet from '@fastify/helmet';
+import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import type { Context } from './context.ts';
+import { ApiError } from './errors.ts';
+import { registerAccessControl } from './plugins/access.ts';
+import { handleError } from './plugins/errors.ts';
+import { registerOpenApi } from './plugins/openapi.ts';
+import { registerRequestLog } from './plugins/request-log.ts';
+import { ROUTE_PLUGINS } from './routes.ts';
+
+declare module 'fastify' {
+  interface FastifyInstance {
+    context: Context;
+  }
+}
+
+const JSON_BODY_LIMIT_BYTES = 64 * 1024;
+
+/** Builds the API without listening. */
+export async function buildApp(context: Context): Promise<FastifyInstance> {
+  const app = Fastify({
+    loggerInstance: context.logger as FastifyBaseLogger,
+    logController: new LogController({ disableRequestLogging: true }),
+    bodyLimit: JSON_BODY_LIMIT_BYTES,
+    trustProxy: context.config.TRUSTED_PROXIES,
+    frameworkErrors: handleError,
+    // Fastify's own 503 during shutdown has another shape; requests in progress finish instead.
+    return503OnClosing: false,
+  });
+  app.decorate('context', context);
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
+  app.setErrorHandler(handleError);
+  app.setNotFoundHandler(() => {
+    throw new ApiError('not_found');
+  });
+
+  await app.register(helmet);
+  app.addHook('onRequest', (_request, reply, done) => {
+    // Responses hold balances and voucher codes, which no HTTP cache may keep, the phone's included.
+    reply.header('cache-control', 'no-store');
+    done();
+  });
+  registerRequestLog(app);
+  registerAccessControl(app);
+  await registerOpenApi(app);
+  for (const routePlugin of ROUTE_PLUGINS) await app.register(routePlugin);
+  return app;
+}

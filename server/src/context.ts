@@ -1,0 +1,19 @@
+import type { Logger } from 'pino';
+import type { Config } from './config.ts';
+import type { Database } from './db/database.ts';
+import type { Mailer } from './mail/mailer.ts';
+
+export interface Clock {
+  getTime(): Date;
+}
+
+export const systemClock: Clock = { getTime: () => new Date() };
+
+/** Everything that routes and jobs depend on. An entry point creates it. */
+export interface Context {
+  config: Config;
+  database: Database;
+  mailer: Mailer;
+  clock: Clock;
+  logger: Logger;
+}

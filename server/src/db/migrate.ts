@@ -1,0 +1,21 @@
+import { fileURLToPath } from 'node:url';
+import { drizzle } from 'drizzle-orm/node-postgres';
+import { migrate } from 'drizzle-orm/node-postgres/migrator';
+import { runMigrations } from 'graphile-worker';
+import pg from 'pg';
+
+const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../../migrations', import.meta.url));
+
+/** Applies pending migrations, the job queue's included. Safe to run from several instances at once. */
+export async function migrateDatabase(databaseUrl: string): Promise<void> {
+  const client = new pg.Client({ connectionString: databaseUrl });
+  await client.connect();
+  try {
+    // The lock is released when the connection ends.
+    await client.query(`select pg_advisory_lock(hashtext('valinho_migrations'))`);
+    await runMigrations({ connectionString: databaseUrl });
+    await migrate(drizzle({ client }), { migrationsFolder: MIGRATIONS_DIRECTORY });
+  } finally {
+    await client.end();
+  }
+}

@@ -1,0 +1,78 @@
+import { and, eq } from 'drizzle-orm';
+import type { Context } from '../../context.ts';
+import { getOnlyRow, runInTransaction, type Executor } from '../../db/database.ts';
+import { campaigns, type CampaignRow } from '../../db/schema/campaigns.ts';
+import { ApiError, requireRecord } from '../../errors.ts';
+import { getLocalDate } from '../../utils/local-date.ts';
+import type { Member } from '../auth/sessions.ts';
+import { convertToRuleColumns } from '../vouchers/usage-rules.ts';
+import { getCampaign } from './queries.ts';
+import { assertConsistentDates, assertStatusTransition } from './rules.ts';
+import type { Campaign, CampaignUpdate, NewCampaign } from './schemas.ts';
+
+async function lockCampaign(transaction: Executor, member: Member, campaignId: string): Promise<CampaignRow> {
+  const [campaign] = await transaction
+    .select()
+    .from(campaigns)
+    .where(and(eq(campaigns.businessId, member.businessId), eq(campaigns.id, campaignId)))
+    .for('no key update');
+  return requireRecord(campaign);
+}
+
+export async function createCampaign(
+  context: Context,
+  member: Member,
+  { rules = {}, ...fields }: NewCampaign,
+): Promise<Campaign> {
+  const now = context.clock.getTime();
+  const values = {
+    terms: '',
+    presentationAllowed: true,
+    validityDays: null,
+    startsAt: getLocalDate(now, member.timezone),
+    endsAt: null,
+    status: 'draft' as const,
+    ...fields,
+    ...convertToRuleColumns(rules, member.timezone),
+    businessId: member.businessId,
+    createdAt: now,
+  };
+  assertConsistentDates(values);
+  const { id } = await context.database
+    .insert(campaigns)
+    .values(values)
+    .returning({ id: campaigns.id })
+    .then(getOnlyRow);
+  return getCampaign(context, member, id);
+}
+
+/** `rules` replaces the campaign's rules whole. Vouchers already issued do not change. */
+export async function updateCampaign(
+  context: Context,
+  member: Member,
+  campaignId: string,
+  { rules, ...fields }: CampaignUpdate,
+): Promise<Campaign> {
+  await runInTransaction(context.database, async (transaction) => {
+    const campaign = await lockCampaign(transaction, member, campaignId);
+    const values = { ...campaign, ...fields, ...(rules && convertToRuleColumns(rules, member.timezone)) };
+    assertStatusTransition(campaign.status, values.status);
+    assertConsistentDates(values);
+    await transaction.update(campaigns).set(values).where(eq(campaigns.id, campaignId));
+  });
+  return getCampaign(context, member, campaignId);
+}
+
+export async function deleteDraftCampaign(
+  { database }: Context,
+  member: Member,
+  campaignId: string,
+): Promise<void> {
+  await runInTransaction(database, async (transaction) => {
+    const { status } = await lockCampaign(transaction, member, campaignId);
+    if (status !== 'draft') {
+      throw new ApiError('invalid_state', { message: `Only a draft can be deleted; status is ${status}.` });
+    }
+    await transaction.delete(campaigns).where(eq(campaigns.id, campaignId));
+  });
+}

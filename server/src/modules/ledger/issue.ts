@@ -1,0 +1,95 @@
+import { sql } from 'drizzle-orm';
+import { v7 as createUuidV7 } from 'uuid';
+import type { Executor } from '../../db/database.ts';
+import { transactions } from '../../db/schema/transactions.ts';
+import { vouchers, type VoucherRow } from '../../db/schema/vouchers.ts';
+import type { Idempotency } from '../../utils/idempotency.ts';
+import { generateVoucherCode } from '../vouchers/codes.ts';
+import type { RuleColumns } from '../vouchers/usage-rules.ts';
+
+/** What all vouchers of one issue have in common. */
+export interface VoucherTemplate
+  extends
+    RuleColumns,
+    Pick<
+      VoucherRow,
+      'businessId' | 'campaignId' | 'category' | 'color' | 'terms' | 'presentationAllowed' | 'createdAt'
+    > {
+  defaultValueCents: number;
+  localDate: string;
+}
+
+export interface Recipient extends Partial<Idempotency> {
+  customerUserId: string;
+  isCustomerEmailVisible: boolean;
+  /** Defaults to the template's. */
+  valueCents?: number | undefined;
+  purchaseId?: string | undefined;
+}
+
+type IdentifiedRecipient = Recipient & { voucherId: string };
+
+/** Returns the ids that were inserted. A recipient whose random code is taken is skipped. */
+async function insertVouchers(
+  transaction: Executor,
+  template: VoucherTemplate,
+  actorUserId: string,
+  recipients: IdentifiedRecipient[],
+): Promise<Set<string>> {
+  const inputRows = recipients.map((recipient) => ({
+    ...recipient,
+    valueCents: recipient.valueCents ?? template.defaultValueCents,
+    transactionId: createUuidV7(),
+    code: generateVoucherCode(),
+  }));
+  const result = await transaction.execute<{ voucher_id: string }>(sql`
+    with input as (
+      select * from json_to_recordset(${JSON.stringify(inputRows)}::json) as input (
+        "voucherId" uuid, "transactionId" uuid, "customerUserId" uuid, "isCustomerEmailVisible" boolean,
+        code text, "valueCents" integer, "purchaseId" uuid, "idempotencyKey" text, "requestHash" text
+      )
+    ), voucher as (
+      insert into ${vouchers} (
+        id, customer_user_id, is_customer_email_visible, code, value_cents, balance_cents, purchase_id,
+        business_id, campaign_id, category, color, terms, presentation_allowed,
+        min_spend_cents, max_per_use_cents, weekdays, expiry_date, expires_at, single_use,
+        status, issued_by, created_at
+      )
+      select
+        "voucherId", "customerUserId", "isCustomerEmailVisible", code, "valueCents", "valueCents", "purchaseId",
+        ${template.businessId}, ${template.campaignId}, ${template.category}, ${template.color},
+        ${template.terms}, ${template.presentationAllowed},
+        ${template.minSpendCents}, ${template.maxPerUseCents}, ${sql.param(template.weekdays)},
+        ${template.expiryDate}, ${template.expiresAt}, ${template.singleUse},
+        'active', ${actorUserId}, ${template.createdAt}
+      from input
+      on conflict (code) do nothing
+      returning id, business_id, campaign_id, customer_user_id, value_cents, issued_by, created_at
+    )
+    insert into ${transactions} (
+      id, business_id, voucher_id, campaign_id, customer_user_id, type, amount_cents, balance_after_cents,
+      actor_user_id, created_at, local_date, idempotency_key, request_hash
+    )
+    select
+      "transactionId", business_id, id, campaign_id, customer_user_id, 'issue', value_cents, value_cents,
+      issued_by, created_at, ${template.localDate}, "idempotencyKey", "requestHash"
+    from voucher join input on "voucherId" = id
+    returning voucher_id`);
+  return new Set(result.rows.map((row) => row.voucher_id));
+}
+
+/** Creates one voucher and its `issue` row per recipient. Returns the voucher ids in the same order. */
+export async function recordIssues(
+  transaction: Executor,
+  template: VoucherTemplate,
+  actorUserId: string,
+  recipients: Recipient[],
+): Promise<string[]> {
+  const identifiedRecipients = recipients.map((recipient) => ({ ...recipient, voucherId: createUuidV7() }));
+  let pendingRecipients = identifiedRecipients;
+  while (pendingRecipients.length > 0) {
+    const insertedIds = await insertVouchers(transaction, template, actorUserId, pendingRecipients);
+    pendingRecipients = pendingRecipients.filter(({ voucherId }) => !insertedIds.has(voucherId));
+  }
+  return identifiedRecipients.map(({ voucherId }) => voucherId);
+}

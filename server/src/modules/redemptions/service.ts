@@ -1,0 +1,91 @@
+import type { Context } from '../../context.ts';
+import { ApiError } from '../../errors.ts';
+import { assertSameRequest, type Idempotency } from '../../utils/idempotency.ts';
+import type { Member } from '../auth/sessions.ts';
+import { recordRedemption } from '../ledger/redeem.ts';
+import type { Receipt } from '../transactions/schemas.ts';
+import { serializeBusinessVoucher } from '../vouchers/records.ts';
+import type { BusinessVoucher } from '../vouchers/schemas.ts';
+import { lookUpCredential, resolveAttempt } from './lookup.ts';
+import { markTokenScanned } from './present-tokens.ts';
+import { getDebitReceipt, serializeDebitReceipt } from './receipts.ts';
+import { findDebitError, findPreviewError } from './rules.ts';
+import type { Credential, RedemptionRequest } from './schemas.ts';
+
+/** A second pass explains a lost race. A third is needed only if that change was undone meanwhile. */
+const MAX_PASS_COUNT = 3;
+
+export async function previewRedemption(
+  context: Context,
+  member: Member,
+  credential: Credential,
+): Promise<BusinessVoucher> {
+  const lookup = await lookUpCredential(context, member, credential, null);
+  const { record, attempt } = await resolveAttempt(context, member, lookup);
+  const errorCode = findPreviewError(attempt);
+  if (errorCode) throw new ApiError(errorCode);
+
+  if (lookup.tokenHash !== null) await markTokenScanned(context.database, lookup.tokenHash, attempt.now);
+  return serializeBusinessVoucher(record, attempt.now);
+}
+
+/** Returns null when the voucher, token or key changed between the read and the write. */
+async function attemptRedemption(
+  context: Context,
+  member: Member,
+  request: RedemptionRequest,
+  idempotency: Idempotency,
+): Promise<Receipt | null> {
+  const lookup = await lookUpCredential(context, member, request, idempotency.idempotencyKey);
+  if (lookup.previousDebit && idempotency.idempotencyKey !== null) {
+    assertSameRequest(lookup.previousDebit, idempotency);
+    return getDebitReceipt(context, member, idempotency.idempotencyKey);
+  }
+
+  const { record, attempt, localDate } = await resolveAttempt(context, member, lookup);
+  const errorCode = findDebitError(attempt, request);
+  if (errorCode) throw new ApiError(errorCode);
+
+  const { now } = attempt;
+  const debit = {
+    voucherId: record.voucher.id,
+    amountCents: request.amountCents,
+    billCents: request.billCents ?? null,
+    actorUserId: member.userId,
+    localDate,
+  };
+  const ledgerRow = await recordRedemption(context.database, {
+    ...debit,
+    ...idempotency,
+    tokenHash: lookup.tokenHash,
+    now,
+  });
+  if (!ledgerRow) return null;
+
+  const transaction = {
+    ...debit,
+    ...ledgerRow,
+    businessId: member.businessId,
+    type: 'redeem' as const,
+    reason: null,
+    reversesTransactionId: null,
+    reversedType: null,
+    createdAt: now,
+  };
+  return serializeDebitReceipt({ ...record, transaction, actor: member, isReversed: false }, member, now);
+}
+
+export async function redeemVoucher(
+  context: Context,
+  member: Member,
+  request: RedemptionRequest,
+  idempotency: Idempotency,
+): Promise<Receipt> {
+  for (let passIndex = 0; passIndex < MAX_PASS_COUNT; passIndex += 1) {
+    const receipt = await attemptRedemption(context, member, request, idempotency);
+    if (receipt) return receipt;
+  }
+  throw new ApiError('service_unavailable', {
+    message: 'The voucher kept changing during the debit. Nothing was debited.',
+  });
+}

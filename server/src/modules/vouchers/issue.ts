@@ -1,0 +1,58 @@
+import { and, eq } from 'drizzle-orm';
+import type { Context } from '../../context.ts';
+import { getOnlyRow, runInTransaction } from '../../db/database.ts';
+import { transactions } from '../../db/schema/transactions.ts';
+import { assertSameRequest, type Idempotency } from '../../utils/idempotency.ts';
+import type { Member } from '../auth/sessions.ts';
+import { resolveCustomer } from '../customers/service.ts';
+import { recordIssues } from '../ledger/issue.ts';
+import { getVoucherRecord, serializeBusinessVoucher } from './records.ts';
+import type { BusinessVoucher, NewVoucher } from './schemas.ts';
+import { loadVoucherTemplate } from './template.ts';
+
+async function findReplayedVoucherId(
+  { database }: Context,
+  member: Member,
+  idempotency: Idempotency,
+): Promise<string | undefined> {
+  if (idempotency.idempotencyKey === null) return undefined;
+  const [issue] = await database
+    .select({ voucherId: transactions.voucherId, requestHash: transactions.requestHash })
+    .from(transactions)
+    .where(
+      and(
+        eq(transactions.businessId, member.businessId),
+        eq(transactions.actorUserId, member.userId),
+        eq(transactions.type, 'issue'),
+        eq(transactions.idempotencyKey, idempotency.idempotencyKey),
+      ),
+    );
+  if (issue) assertSameRequest(issue, idempotency);
+  return issue?.voucherId;
+}
+
+export async function issueVoucher(
+  context: Context,
+  member: Member,
+  newVoucher: NewVoucher,
+  idempotency: Idempotency,
+): Promise<BusinessVoucher> {
+  const now = context.clock.getTime();
+
+  const voucherId = await runInTransaction(context.database, async (transaction) => {
+    const template = await loadVoucherTemplate(transaction, member.businessId, newVoucher, now);
+    const customer = await resolveCustomer(transaction, newVoucher, now);
+    const recipient = { ...customer, ...idempotency, valueCents: newVoucher.valueCents };
+    return getOnlyRow(await recordIssues(transaction, template, member.userId, [recipient]));
+  }).catch(async (error: unknown) => {
+    // A repeated request fails on the unique key, or earlier if the campaign has closed since.
+    const replayedVoucherId = await findReplayedVoucherId(context, member, idempotency);
+    if (replayedVoucherId === undefined) throw error;
+    return replayedVoucherId;
+  });
+
+  return serializeBusinessVoucher(
+    await getVoucherRecord(context.database, member.businessId, voucherId),
+    now,
+  );
+}

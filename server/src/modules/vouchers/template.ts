@@ -1,0 +1,67 @@
+import { and, eq } from 'drizzle-orm';
+import type { Executor } from '../../db/database.ts';
+import { businesses } from '../../db/schema/businesses.ts';
+import { campaigns, type CampaignRow } from '../../db/schema/campaigns.ts';
+import { ApiError, requireRecord } from '../../errors.ts';
+import { addLocalDays, getEndOfLocalDate, getLocalDate } from '../../utils/local-date.ts';
+import { isCampaignIssuing } from '../campaigns/rules.ts';
+import type { VoucherTemplate } from '../ledger/issue.ts';
+import type { NewVoucher } from './schemas.ts';
+import { convertToRuleColumns, pickRuleColumns, type RuleColumns } from './usage-rules.ts';
+
+type TemplateRequest = Pick<
+  NewVoucher,
+  'campaignId' | 'category' | 'color' | 'terms' | 'rules' | 'presentationAllowed'
+>;
+
+function getCampaignRules(campaign: CampaignRow, today: string, timezone: string): RuleColumns {
+  if (campaign.validityDays === null) return pickRuleColumns(campaign);
+  const expiryDate = addLocalDays(today, campaign.validityDays);
+  return { ...pickRuleColumns(campaign), expiryDate, expiresAt: getEndOfLocalDate(expiryDate, timezone) };
+}
+
+/**
+ * Applies the request's overrides to its campaign, and throws if that cannot be issued at `now`.
+ * The campaign and the business's time zone stay locked until `transaction` ends.
+ */
+export async function loadVoucherTemplate(
+  transaction: Executor,
+  businessId: string,
+  request: TemplateRequest,
+  now: Date,
+): Promise<VoucherTemplate> {
+  const [row] = await transaction
+    .select({ campaign: campaigns, timezone: businesses.timezone, closedAt: businesses.closedAt })
+    .from(businesses)
+    .innerJoin(campaigns, eq(campaigns.businessId, businesses.id))
+    .where(and(eq(businesses.id, businessId), eq(campaigns.id, request.campaignId)))
+    .for('share');
+  const { campaign, timezone, closedAt } = requireRecord(row);
+
+  const today = getLocalDate(now, timezone);
+  if (closedAt || !isCampaignIssuing(campaign, today)) throw new ApiError('campaign_not_issuing');
+
+  const rules = request.rules
+    ? convertToRuleColumns(request.rules, timezone)
+    : getCampaignRules(campaign, today, timezone);
+  if (rules.expiresAt && rules.expiresAt < now) {
+    throw new ApiError('voucher_expired', {
+      message: `rules.expiryDate ${rules.expiryDate} has passed.`,
+      field: 'rules.expiryDate',
+      reason: 'expired_at_issue',
+    });
+  }
+
+  return {
+    businessId,
+    campaignId: campaign.id,
+    defaultValueCents: campaign.defaultValueCents,
+    category: request.category ?? campaign.category,
+    color: request.color ?? campaign.color,
+    terms: request.terms ?? campaign.terms,
+    presentationAllowed: request.presentationAllowed ?? campaign.presentationAllowed,
+    ...rules,
+    createdAt: now,
+    localDate: today,
+  };
+}

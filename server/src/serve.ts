@@ -1,0 +1,19 @@
+import closeWithGrace from 'close-with-grace';
+import type { FastifyInstance } from 'fastify';
+import { startJobWorker } from './jobs/worker.ts';
+
+const SHUTDOWN_TIMEOUT_MS = 15_000;
+
+/** Listens and runs jobs until SIGINT or SIGTERM, then lets requests and jobs in progress finish. */
+export async function serveApp(app: FastifyInstance): Promise<void> {
+  const { config, database, logger } = app.context;
+  const jobWorker = await startJobWorker(app.context);
+
+  closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS }, async ({ err }) => {
+    if (err) logger.fatal({ err }, 'Uncaught error');
+    await Promise.all([app.close(), jobWorker.stop()]);
+    await database.$client.end();
+  });
+
+  await app.listen({ host: config.HOST, port: config.PORT });
+}
