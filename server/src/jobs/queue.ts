@@ -1,13 +1,16 @@
 import { sql } from 'drizzle-orm';
-import type {} from 'graphile-worker';
+import type { Job } from 'graphile-worker';
 import type { Executor } from '../db/database.ts';
 
 type Tasks = GraphileWorker.Tasks;
 
+/** Workers take the lowest number first, and the default is 0. */
+const BATCH_PRIORITY = 10;
+
 /**
  * Queues one job per payload. Call it in the transaction of the jobs' cause, so that both commit
  * or neither does. Payloads hold ids only, never personal data. A module declares its payload
- * types by augmenting `GraphileWorker.Tasks`.
+ * types by augmenting `GraphileWorker.Tasks`. Jobs that are queued together yield to single ones.
  */
 export async function enqueueJobs<Name extends keyof Tasks>(
   executor: Executor,
@@ -15,9 +18,21 @@ export async function enqueueJobs<Name extends keyof Tasks>(
   payloads: Tasks[Name][],
 ): Promise<void> {
   if (payloads.length === 0) return;
-  const jobSpecs = JSON.stringify(payloads.map((payload) => ({ identifier: name, payload })));
+  const priority = payloads.length > 1 ? BATCH_PRIORITY : 0;
+  const jobSpecs = JSON.stringify(payloads.map((payload) => ({ identifier: name, payload, priority })));
   await executor.execute(sql`
     select count(*) from graphile_worker.add_jobs(
       array(select json_populate_recordset(null::graphile_worker.job_spec, ${jobSpecs}::json))
+    )`);
+}
+
+/** Queues a copy of the running `job` for later. Unlike a retry, it uses up none of the job's attempts. */
+export async function deferJob(executor: Executor, job: Job, delaySeconds: number): Promise<void> {
+  await executor.execute(sql`
+    select from graphile_worker.add_job(
+      ${job.task_identifier},
+      ${JSON.stringify(job.payload)}::json,
+      run_at := now() + make_interval(secs => ${delaySeconds}),
+      priority := ${BATCH_PRIORITY}
     )`);
 }

@@ -1,4 +1,5 @@
-import { sql } from 'drizzle-orm';
+import { and, eq, gt, sql } from 'drizzle-orm';
+import type { Config } from '../../config.ts';
 import type { Context } from '../../context.ts';
 import { runInTransaction } from '../../db/database.ts';
 import { rateLimitCounters } from '../../db/schema/auth.ts';
@@ -11,10 +12,14 @@ export interface RateLimit {
   windowSeconds: number;
 }
 
-interface RateLimitCheck {
+export interface RateLimitCheck {
   limit: RateLimit;
   /** Whose attempts are counted: an e-mail address, an IP address or a membership id. */
   subject: string;
+}
+
+function getCounterKey(config: Config, { limit, subject }: RateLimitCheck): string {
+  return computeHmac(config.AUTH_SECRET, limit.name, subject);
 }
 
 /**
@@ -42,7 +47,7 @@ export async function enforceRateLimits(
       const [counter] = await transaction
         .insert(rateLimitCounters)
         .values({
-          key: computeHmac(config.AUTH_SECRET, limit.name, subject),
+          key: getCounterKey(config, { limit, subject }),
           attemptCount: cost,
           windowEndsAt: new Date(now.getTime() + limit.windowSeconds * 1000),
         })
@@ -66,4 +71,24 @@ export async function enforceRateLimits(
       throw new ApiError('rate_limited', { message, retryAfterSeconds });
     }
   });
+}
+
+export async function countRemainingAttempts(
+  { config, database, clock }: Context,
+  check: RateLimitCheck,
+): Promise<number> {
+  const { key, windowEndsAt } = rateLimitCounters;
+  const [counter] = await database
+    .select()
+    .from(rateLimitCounters)
+    .where(and(eq(key, getCounterKey(config, check)), gt(windowEndsAt, clock.getTime())));
+  return check.limit.maxAttempts - (counter?.attemptCount ?? 0);
+}
+
+/** Uncounts an attempt that had no effect. */
+export async function refundAttempt({ config, database }: Context, check: RateLimitCheck): Promise<void> {
+  await database
+    .update(rateLimitCounters)
+    .set({ attemptCount: sql`greatest(${rateLimitCounters.attemptCount} - 1, 0)` })
+    .where(eq(rateLimitCounters.key, getCounterKey(config, check)));
 }
