@@ -31,16 +31,20 @@ export const newBusinessSchema = z.strictObject({
   taxId: taxIdSchema.nullish(),
 });
 
+export const businessUpdateSchema = newBusinessSchema.partial();
+
 export const businessSchema = z
   .object({
     id: z.string(),
     name: z.string(),
     taxId: z.string().nullable(),
     timezone: z.string(),
+    isTimezoneFixed: z.boolean().describe('True once the business has issued a voucher.'),
     currency: z.literal('BRL'),
     createdAt: instantSchema,
   })
   .meta({ id: 'Business' });
 
 export type NewBusiness = z.output<typeof newBusinessSchema>;
+export type BusinessUpdate = z.output<typeof businessUpdateSchema>;
 export type Business = z.output<typeof businessSchema>;

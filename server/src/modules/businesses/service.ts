@@ -1,13 +1,40 @@
-import { eq } from 'drizzle-orm';
+import { eq, exists } from 'drizzle-orm';
 import type { Context } from '../../context.ts';
 import { getOnlyRow, runInTransaction, type Executor } from '../../db/database.ts';
 import { businesses, memberships, PERMISSIONS, type BusinessRow } from '../../db/schema/businesses.ts';
 import { users } from '../../db/schema/users.ts';
+import { vouchers } from '../../db/schema/vouchers.ts';
 import { ApiError } from '../../errors.ts';
 import type { Business, NewBusiness } from './schemas.ts';
 
-function serializeBusiness(row: BusinessRow): Business {
-  return { ...row, createdAt: row.createdAt.toISOString() };
+export async function getBusiness(executor: Executor, businessId: string): Promise<Business> {
+  const { business, isTimezoneFixed } = await executor
+    .select({
+      business: businesses,
+      isTimezoneFixed: exists(
+        executor.select({ id: vouchers.id }).from(vouchers).where(eq(vouchers.businessId, businessId)),
+      ).mapWith(Boolean),
+    })
+    .from(businesses)
+    .where(eq(businesses.id, businessId))
+    .then(getOnlyRow);
+  return { ...business, isTimezoneFixed, createdAt: business.createdAt.toISOString() };
+}
+
+/** Until `transaction` ends, no other transaction can close the business or change its time zone. */
+export async function lockOpenBusiness(
+  transaction: Executor,
+  businessId: string,
+  lockStrength: 'share' | 'no key update',
+): Promise<BusinessRow> {
+  const business = await transaction
+    .select()
+    .from(businesses)
+    .where(eq(businesses.id, businessId))
+    .for(lockStrength)
+    .then(getOnlyRow);
+  if (business.closedAt) throw new ApiError('membership_inactive');
+  return business;
 }
 
 /** Locks the user, so that a deletion request cannot commit before `transaction` does. */
@@ -47,6 +74,6 @@ export async function createBusiness(
       status: 'active',
       createdAt,
     });
-    return serializeBusiness(business);
+    return getBusiness(transaction, business.id);
   });
 }
