@@ -160,6 +160,12 @@ describe('e-mail', () => {
     expect(await deliverMails(invitee)).toEqual([]);
   });
 
+  test('is not sent to an address that unsubscribed', async () => {
+    const { invitee } = await createInvitation({ user: { emailNotificationsEnabled: false } });
+
+    expect(await deliverMails(invitee)).toEqual([]);
+  });
+
   test('can be resent', async () => {
     const { owner, invitee, id } = await createInvitation();
 
