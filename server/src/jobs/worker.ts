@@ -11,10 +11,10 @@ export interface JobWorker {
 }
 
 /** The queue stores and logs a failed job's message, and an SMTP error's holds the recipient. */
-function redactTaskErrors({ logger }: Context, name: string, task: Task | undefined): Task {
+function redactTaskErrors({ logger }: Context, name: string, task: Task): Task {
   return async (payload, helpers) => {
     try {
-      await task?.(payload, helpers);
+      await task(payload, helpers);
     } catch (error) {
       logger.error({ err: error, task: name, jobId: helpers.job.id }, 'Job failed');
       throw new Error(`Task ${name} failed; the server log has the cause`);
@@ -23,7 +23,7 @@ function redactTaskErrors({ logger }: Context, name: string, task: Task | undefi
 }
 
 export function createRunnerOptions(context: Context): RunnerOptions {
-  const tasks = Object.entries(createTaskList(context));
+  const tasks = Object.entries(createTaskList(context)) as [string, Task][];
   return {
     pgPool: context.database.$client,
     taskList: Object.fromEntries(tasks.map(([name, task]) => [name, redactTaskErrors(context, name, task)])),

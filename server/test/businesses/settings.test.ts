@@ -1,5 +1,11 @@
 import { describe, expect, test } from 'vitest';
-import { createCampaign, createEmail, createOwner, createUser, createVoucherScenario } from '../support/scenarios.ts';
+import {
+  createCampaign,
+  createEmail,
+  createOwner,
+  createUser,
+  createVoucherScenario,
+} from '../support/scenarios.ts';
 import { startTestServer } from '../support/server.ts';
 
 const server = await startTestServer();
@@ -47,13 +53,16 @@ describe('tax id', () => {
     expect((await owner.patch('/business', { taxId })).body.taxId).toBe(expectedTaxId);
   });
 
-  test.each(['ABCDEFGHIJKL81', '280.012.389-39', '111.111.111-11', 'CPF28001238938'])('%j is refused', async (taxId) => {
-    const owner = await createOwner(server);
+  test.each(['ABCDEFGHIJKL81', '280.012.389-39', '111.111.111-11', 'CPF28001238938'])(
+    '%j is refused',
+    async (taxId) => {
+      const owner = await createOwner(server);
 
-    const { body } = await owner.patch('/business', { taxId });
+      const { body } = await owner.patch('/business', { taxId });
 
-    expect(body.details).toEqual({ field: 'taxId', reason: 'invalid_tax_id' });
-  });
+      expect(body.details).toEqual({ field: 'taxId', reason: 'invalid_tax_id' });
+    },
+  );
 });
 
 describe('time zone', () => {
@@ -98,19 +107,26 @@ describe('time zone', () => {
 
     await owner.patch('/business', { timezone: 'America/Rio_Branco' });
 
-    expect((await owner.get(`/campaigns/${id}`)).body.rules).toMatchObject({ expiryDate: '2027-03-31', expiresAt });
+    expect((await owner.get(`/campaigns/${id}`)).body.rules).toMatchObject({
+      expiryDate: '2027-03-31',
+      expiresAt,
+    });
   });
 
-  test('a voucher issued in parallel with a change expires in the resulting zone', { repeats: 20 }, async () => {
-    const owner = await createOwner(server);
-    const campaign = await createCampaign(owner, { rules: { expiryDate: '2027-03-31' } });
+  test(
+    'a voucher issued in parallel with a change expires in the resulting zone',
+    { repeats: 20 },
+    async () => {
+      const owner = await createOwner(server);
+      const campaign = await createCampaign(owner, { rules: { expiryDate: '2027-03-31' } });
 
-    const [{ body: voucher }] = await Promise.all([
-      owner.post('/vouchers', { campaignId: campaign.id, customerEmail: createEmail() }),
-      owner.patch('/business', { timezone: 'America/Rio_Branco' }),
-    ]);
+      const [{ body: voucher }] = await Promise.all([
+        owner.post('/vouchers', { campaignId: campaign.id, customerEmail: createEmail() }),
+        owner.patch('/business', { timezone: 'America/Rio_Branco' }),
+      ]);
 
-    const { timezone } = (await owner.get('/business')).body;
-    expect(voucher.rules.expiresAt).toBe(END_OF_MARCH_31[timezone]);
-  });
+      const { timezone } = (await owner.get('/business')).body;
+      expect(voucher.rules.expiresAt).toBe(END_OF_MARCH_31[timezone]);
+    },
+  );
 });

@@ -1,6 +1,12 @@
 import { describe, expect, test } from 'vitest';
 import { findSignInCode } from '../../dev/memory-mailer.ts';
-import { createEmail, createOwner, createUser, getSuccessBody, selectBusiness } from '../support/scenarios.ts';
+import {
+  createEmail,
+  createOwner,
+  createUser,
+  getSuccessBody,
+  selectBusiness,
+} from '../support/scenarios.ts';
 import { startTestServer } from '../support/server.ts';
 
 const server = await startTestServer();
@@ -141,7 +147,9 @@ describe('e-mail', () => {
   ])('in %s names the business and the permissions', async (locale, subject, abilities) => {
     const { invitee } = await createInvitation({ user: { locale } });
 
-    expect(await deliverMails(invitee)).toMatchObject([{ subject, text: expect.stringContaining(abilities) }]);
+    expect(await deliverMails(invitee)).toMatchObject([
+      { subject, text: expect.stringContaining(abilities) },
+    ]);
   });
 
   test("escapes the business's name", async () => {
@@ -204,8 +212,13 @@ describe('limits', () => {
 
   test("an owner's businesses share 50 invitations a day", async () => {
     const owner = await createOwner(server);
-    await Promise.all(Array.from({ length: 50 }, () => sendInvitation(owner, createEmail()).then(getSuccessBody)));
-    const { body: secondBusiness } = await owner.post('/businesses', { name: 'Filial', timezone: 'America/Bahia' });
+    await Promise.all(
+      Array.from({ length: 50 }, () => sendInvitation(owner, createEmail()).then(getSuccessBody)),
+    );
+    const { body: secondBusiness } = await owner.post('/businesses', {
+      name: 'Filial',
+      timezone: 'America/Bahia',
+    });
 
     const { status } = await sendInvitation(selectBusiness(server, owner, secondBusiness.id), createEmail());
 

@@ -39,7 +39,10 @@ test('the list continues from its cursor', async () => {
 
 test('the list omits an erased user', async () => {
   const { owner, cashier } = await createTeam();
-  await server.database.update(users).set({ email: null, erasedAt: new Date() }).where(eq(users.id, cashier.id));
+  await server.database
+    .update(users)
+    .set({ email: null, erasedAt: new Date() })
+    .where(eq(users.id, cashier.id));
 
   expect(await listEmails(owner)).toEqual([owner.email]);
 });
@@ -79,7 +82,9 @@ test("a revoked member's permissions cannot be set", async () => {
   const { owner, cashierUrl } = await createTeam();
   await owner.post(`${cashierUrl}/revoke`);
 
-  expect((await owner.patch(cashierUrl, { permissions: [] })).body.details.reason).toBe('membership_not_active');
+  expect((await owner.patch(cashierUrl, { permissions: [] })).body.details.reason).toBe(
+    'membership_not_active',
+  );
 });
 
 test('leaving removes the business from the account', async () => {

@@ -45,7 +45,8 @@ export async function inviteMember(
 
   // Checked before the limits, so that a duplicate does not count against them.
   const existingMember = await findTeamMemberByEmail(context.database, businessId, email);
-  if (existingMember && existingMember.status !== 'revoked') throw createDuplicateError(existingMember.status);
+  if (existingMember && existingMember.status !== 'revoked')
+    throw createDuplicateError(existingMember.status);
   await enforceInvitationLimits(context, owner, email);
 
   return runInTransaction(context.database, async (transaction) => {

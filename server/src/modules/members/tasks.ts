@@ -20,7 +20,12 @@ export function createMemberTasks(context: Context): TaskList {
     /** Sends nothing if the invitation was answered or revoked while the job waited. */
     async send_invitation_mail({ membershipId }, { job }) {
       const [invitation] = await context.database
-        .select({ recipient: users, businessId: businesses.id, businessName: businesses.name, permissions: memberships.permissions })
+        .select({
+          recipient: users,
+          businessId: businesses.id,
+          businessName: businesses.name,
+          permissions: memberships.permissions,
+        })
         .from(memberships)
         .innerJoin(businesses, eq(businesses.id, memberships.businessId))
         .innerJoin(users, eq(users.id, memberships.userId))
