@@ -62,6 +62,11 @@ export const vouchers = pgTable(
     }),
     index('vouchers_customer_index').on(table.customerUserId, table.id),
     index('vouchers_campaign_index').on(table.campaignId, table.id),
+    index('vouchers_status_index').on(table.businessId, table.status, table.id),
+    index('vouchers_code_suffix_index').on(table.businessId, sql`right(${table.code}, 4)`),
+    index('vouchers_active_expiry_index')
+      .on(table.expiresAt)
+      .where(sql`${table.status} = 'active' and ${table.expiresAt} is not null`),
     uniqueIndex('vouchers_purchase_key')
       .on(table.purchaseId)
       .where(sql`${table.purchaseId} is not null and ${table.status} <> 'cancelled'`),

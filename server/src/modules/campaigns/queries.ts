@@ -1,4 +1,4 @@
-import { and, count, desc, eq, gte, inArray, isNull, lte, or, sql, type SQL } from 'drizzle-orm';
+import { and, count, desc, eq, gte, inArray, isNull, lte, ne, or, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../../context.ts';
 import { createPage, isAfterCursor, type Page, type PageQuery } from '../../db/pagination.ts';
 import { campaigns, type CampaignRow } from '../../db/schema/campaigns.ts';
@@ -97,4 +97,12 @@ export function listIssuableCampaigns(
     or(isNull(campaigns.expiresAt), gte(campaigns.expiresAt, now)),
   );
   return queryCampaigns(context, member, isIssuable, query);
+}
+
+export function listNonDraftCampaigns(
+  context: Context,
+  member: Member,
+  query: PageQuery,
+): Promise<Page<IssuableCampaign>> {
+  return queryCampaigns(context, member, ne(campaigns.status, 'draft'), query);
 }

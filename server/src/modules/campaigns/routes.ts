@@ -1,7 +1,8 @@
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { createPageSchema, idParamsSchema, noContentSchema, pageQuerySchema } from '../../utils/schemas.ts';
-import { getCampaign, listCampaigns, listIssuableCampaigns } from './queries.ts';
+import { getCampaign, listCampaigns, listIssuableCampaigns, listNonDraftCampaigns } from './queries.ts';
 import {
+  campaignNameSchema,
   campaignQuerySchema,
   campaignSchema,
   campaignUpdateSchema,
@@ -37,6 +38,19 @@ export const campaignRoutes: FastifyPluginAsyncZod = async (app) => {
       },
     },
     ({ member, query }) => listIssuableCampaigns(context, member, query),
+  );
+
+  app.get(
+    '/campaigns/names',
+    {
+      config: { access: ['issue'] },
+      schema: {
+        summary: 'List the active and closed campaigns by which vouchers can be filtered',
+        querystring: pageQuerySchema,
+        response: { 200: createPageSchema(campaignNameSchema) },
+      },
+    },
+    ({ member, query }) => listNonDraftCampaigns(context, member, query),
   );
 
   app.post(

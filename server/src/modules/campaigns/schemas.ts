@@ -56,6 +56,10 @@ export const campaignSchema = issuableCampaignSchema
   .extend({ issuedCount: z.int(), redeemedCents: z.int(), outstandingCents: z.int() })
   .meta({ id: 'Campaign' });
 
+export const campaignNameSchema = issuableCampaignSchema
+  .pick({ id: true, name: true, category: true, color: true, status: true })
+  .meta({ id: 'CampaignName' });
+
 export type NewCampaign = z.output<typeof newCampaignSchema>;
 export type CampaignUpdate = z.output<typeof campaignUpdateSchema>;
 export type CampaignQuery = z.output<typeof campaignQuerySchema>;
