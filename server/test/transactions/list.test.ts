@@ -1,5 +1,10 @@
 import { describe, expect, test } from 'vitest';
-import { createOwner, createRepresentative, createVoucherScenario, getSuccessBody } from '../support/scenarios.ts';
+import {
+  createOwner,
+  createRepresentative,
+  createVoucherScenario,
+  getSuccessBody,
+} from '../support/scenarios.ts';
 import { startTestServer } from '../support/server.ts';
 
 const server = await startTestServer();
@@ -43,7 +48,9 @@ describe('the owner', () => {
     const parameters = scope === 'voucher' ? { voucherId: voucher.id } : {};
     const firstPage = (await owner.get('/business/transactions?limit=1')).body;
 
-    expect(await listAmounts(owner, { ...parameters, cursor: firstPage.nextCursor })).toEqual([200, 100, 5000]);
+    expect(await listAmounts(owner, { ...parameters, cursor: firstPage.nextCursor })).toEqual([
+      200, 100, 5000,
+    ]);
   });
 
   test('is told when the range ends before it starts', async () => {
@@ -134,7 +141,9 @@ describe('the day summary', () => {
     const { transaction } = (await redeem(2000)).body;
     await owner.post(`/business/transactions/${transaction.id}/reverse`, { reason: 'other' });
 
-    expect(await readMembers(owner)).toMatchObject([{ cancellations: NONE, reversals: { count: 1, totalCents: 2000 } }]);
+    expect(await readMembers(owner)).toMatchObject([
+      { cancellations: NONE, reversals: { count: 1, totalCents: 2000 } },
+    ]);
   });
 
   test('a representative sees only their own totals', async () => {

@@ -51,7 +51,9 @@ describe('restricted presentation (acceptance check 6)', () => {
 
     await owner.patch(path, { presentationAllowed: false });
 
-    expect((await owner.post('/redeem', { code, amountCents: 100 })).body.code).toBe('presentation_restricted');
+    expect((await owner.post('/redeem', { code, amountCents: 100 })).body.code).toBe(
+      'presentation_restricted',
+    );
   });
 
   test('a token that was already scanned is rejected', async () => {
@@ -61,7 +63,9 @@ describe('restricted presentation (acceptance check 6)', () => {
 
     await owner.patch(path, { presentationAllowed: false });
 
-    expect((await owner.post('/redeem', { token, amountCents: 100 })).body.code).toBe('presentation_restricted');
+    expect((await owner.post('/redeem', { token, amountCents: 100 })).body.code).toBe(
+      'presentation_restricted',
+    );
   });
 
   test('allowing it again makes the voucher usable', async () => {
@@ -87,7 +91,11 @@ describe('cancelling', () => {
     const { body } = await owner.post(`${path}/cancel`);
 
     expect(body).toMatchObject({ status: 'cancelled', balanceCents: 0, canCancel: false });
-    expect(body.transactions[0]).toMatchObject({ type: 'cancel', reason: 'cancelled_by_business', amountCents: 3000 });
+    expect(body.transactions[0]).toMatchObject({
+      type: 'cancel',
+      reason: 'cancelled_by_business',
+      amountCents: 3000,
+    });
   });
 
   test('a used voucher gets the status and no transaction', async () => {
@@ -96,7 +104,10 @@ describe('cancelling', () => {
 
     const { body } = await owner.post(`${path}/cancel`);
 
-    expect(body).toMatchObject({ status: 'cancelled', transactions: [{ type: 'redeem' }, { type: 'issue' }] });
+    expect(body).toMatchObject({
+      status: 'cancelled',
+      transactions: [{ type: 'redeem' }, { type: 'issue' }],
+    });
   });
 
   test('parallel requests all succeed and write one transaction', async () => {

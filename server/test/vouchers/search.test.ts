@@ -89,7 +89,9 @@ describe('by code', () => {
   test('the last four characters match in any case', async () => {
     const { owner, voucher } = await createSearchScenario();
 
-    expect(await searchVoucherIds(owner, { query: voucher.codeLastFour.toLowerCase() })).toEqual([voucher.id]);
+    expect(await searchVoucherIds(owner, { query: voucher.codeLastFour.toLowerCase() })).toEqual([
+      voucher.id,
+    ]);
   });
 
   test('the first four characters of a whole code are not compared', async () => {
@@ -126,7 +128,10 @@ describe('filters', () => {
   });
 
   test.each(['before', 'after'])('status applies expiry %s the nightly job', async (phase) => {
-    const { owner, voucher, expectedId } = await createSearchScenario({}, { rules: { expiryDate: '2027-03-10' } });
+    const { owner, voucher, expectedId } = await createSearchScenario(
+      {},
+      { rules: { expiryDate: '2027-03-10' } },
+    );
     server.clock.setTime('2027-03-11T03:00:00Z');
     if (phase === 'after') await server.runTask('run_nightly_maintenance');
 
@@ -145,7 +150,8 @@ test('pages run newest first without a gap', async () => {
   const { owner, voucher, expectedId } = await createSearchScenario({ displayName: 'Mariana Lopes' });
 
   const firstPage = (await owner.get('/business/vouchers?query=mari&limit=1')).body;
-  const secondPage = (await owner.get(`/business/vouchers?query=mari&limit=1&cursor=${firstPage.nextCursor}`)).body;
+  const secondPage = (await owner.get(`/business/vouchers?query=mari&limit=1&cursor=${firstPage.nextCursor}`))
+    .body;
 
   expect(firstPage.items).toMatchObject([{ id: expectedId }]);
   expect(secondPage).toMatchObject({ items: [{ id: voucher.id }], nextCursor: null });

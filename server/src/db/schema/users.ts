@@ -33,7 +33,9 @@ export const users = pgTable(
     index('users_phone_index')
       .on(table.phone)
       .where(sql`${table.phone} is not null`),
-    index('users_search_name_index').using('gin', table.searchName.op('gin_trgm_ops')).with({ fastupdate: false }),
+    index('users_search_name_index')
+      .using('gin', table.searchName.op('gin_trgm_ops'))
+      .with({ fastupdate: false }),
     check('users_email_check', sql`(${table.email} is null) = (${table.erasedAt} is not null)`),
   ],
 );

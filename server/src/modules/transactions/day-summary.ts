@@ -13,7 +13,9 @@ const reversals = alias(transactions, 'reversals');
 function selectSubtotal(condition: SQL | undefined): { count: SQL<number>; totalCents: SQL<number> } {
   return {
     count: sql`count(*) filter (where ${condition})`.mapWith(Number),
-    totalCents: sql`coalesce(sum(${transactions.amountCents}) filter (where ${condition}), 0)`.mapWith(Number),
+    totalCents: sql`coalesce(sum(${transactions.amountCents}) filter (where ${condition}), 0)`.mapWith(
+      Number,
+    ),
   };
 }
 
@@ -27,7 +29,9 @@ export async function getDaySummary(
   const localDate = requestedDate ?? today;
   const isOwner = member.role === 'owner';
   if (!isOwner && localDate !== today) {
-    throw new ApiError('permission_denied', { message: `Only the owner can read a date other than ${today}.` });
+    throw new ApiError('permission_denied', {
+      message: `Only the owner can read a date other than ${today}.`,
+    });
   }
 
   const { type, reason, reversedType, actorUserId } = transactions;

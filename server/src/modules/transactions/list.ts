@@ -25,7 +25,13 @@ function createVisibilityCondition(member: Member, query: TransactionQuery, now:
   );
 }
 
-function createFilterCondition({ from, to, voucherId, actorUserId, type }: TransactionQuery): SQL | undefined {
+function createFilterCondition({
+  from,
+  to,
+  voucherId,
+  actorUserId,
+  type,
+}: TransactionQuery): SQL | undefined {
   return and(
     from === undefined ? undefined : gte(transactions.localDate, from),
     to === undefined ? undefined : lte(transactions.localDate, to),

@@ -3,7 +3,14 @@ import { createPageSchema, idParamsSchema } from '../../utils/schemas.ts';
 import { getDaySummary } from './day-summary.ts';
 import { listTransactions } from './list.ts';
 import { reverseRedemption } from './reverse.ts';
-import { businessTransactionSchema, daySummaryQuerySchema, daySummarySchema, receiptSchema, reversalRequestSchema, transactionQuerySchema } from './schemas.ts';
+import {
+  businessTransactionSchema,
+  daySummaryQuerySchema,
+  daySummarySchema,
+  receiptSchema,
+  reversalRequestSchema,
+  transactionQuerySchema,
+} from './schemas.ts';
 
 export const transactionRoutes: FastifyPluginAsyncZod = async (app) => {
   const { context } = app;

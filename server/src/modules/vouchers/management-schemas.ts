@@ -7,7 +7,9 @@ export const voucherQuerySchema = pageQuerySchema.extend({
   query: textSchema
     .max(254)
     .optional()
-    .describe("The start of words in the customer's name, a whole e-mail address or phone, or the code's last four characters."),
+    .describe(
+      "The start of words in the customer's name, a whole e-mail address or phone, or the code's last four characters.",
+    ),
   campaignId: idSchema.optional(),
   status: voucherStatusSchema.optional(),
 });

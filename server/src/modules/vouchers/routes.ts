@@ -2,7 +2,11 @@ import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { idempotencyHeadersSchema, readIdempotency } from '../../utils/idempotency.ts';
 import { createPageSchema, idParamsSchema } from '../../utils/schemas.ts';
 import { issueVoucher } from './issue.ts';
-import { businessVoucherDetailSchema, voucherQuerySchema, voucherUpdateSchema } from './management-schemas.ts';
+import {
+  businessVoucherDetailSchema,
+  voucherQuerySchema,
+  voucherUpdateSchema,
+} from './management-schemas.ts';
 import { cancelVoucher, getBusinessVoucher, updateVoucher } from './management.ts';
 import { businessVoucherSchema, newVoucherSchema } from './schemas.ts';
 import { searchVouchers } from './search.ts';
