@@ -2,6 +2,7 @@ import type { Logger } from 'pino';
 import type { Config } from './config.ts';
 import type { Database } from './db/database.ts';
 import type { Mailer } from './mail/mailer.ts';
+import type { PaymentProvider } from './modules/purchases/provider.ts';
 
 export interface Clock {
   getTime(): Date;
@@ -14,6 +15,8 @@ export interface Context {
   config: Config;
   database: Database;
   mailer: Mailer;
+  /** Absent when no provider is configured: payment links are then unavailable. */
+  paymentProvider?: PaymentProvider | undefined;
   clock: Clock;
   logger: Logger;
 }

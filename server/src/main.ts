@@ -4,6 +4,7 @@ import { systemClock } from './context.ts';
 import { createDatabase } from './db/database.ts';
 import { createLogger } from './logger.ts';
 import { createSmtpMailer } from './mail/mailer.ts';
+import { createHttpPaymentProvider } from './modules/purchases/provider.ts';
 import { serveApp } from './serve.ts';
 
 const config = parseConfig(process.env);
@@ -14,6 +15,7 @@ const app = await buildApp({
   logger,
   database: createDatabase(config.DATABASE_URL, logger),
   mailer: createSmtpMailer(config),
+  paymentProvider: createHttpPaymentProvider(config),
   clock: systemClock,
 });
 await serveApp(app);
