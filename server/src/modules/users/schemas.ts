@@ -17,6 +17,7 @@ export const userSchema = z
     emailNotificationsEnabled: z.boolean(),
     createdAt: instantSchema,
     deletionRequestedAt: instantSchema.nullable(),
+    erasureDueAt: instantSchema.nullable().describe('Until when the deletion request can be withdrawn.'),
   })
   .meta({ id: 'User' });
 

@@ -1,31 +1,41 @@
-import { and, eq, isNull, ne, sql } from 'drizzle-orm';
+import { and, eq, isNull, ne, sql, type SQL } from 'drizzle-orm';
 import { v7 as createUuidV7 } from 'uuid';
 import type { Context } from '../../context.ts';
 import type { Executor } from '../../db/database.ts';
 import { businesses, memberships } from '../../db/schema/businesses.ts';
 import { users } from '../../db/schema/users.ts';
 import { ApiError } from '../../errors.ts';
-import type { Account, UserUpdate } from './schemas.ts';
+import { getErasureDueAt } from '../accounts/withdrawal-period.ts';
+import type { Account, Membership, UserUpdate } from './schemas.ts';
+
+export async function listMemberships(executor: Executor, ...conditions: SQL[]): Promise<Membership[]> {
+  const rows = await executor
+    .select({ membership: memberships, businessName: businesses.name, timezone: businesses.timezone })
+    .from(memberships)
+    .innerJoin(businesses, eq(businesses.id, memberships.businessId))
+    .where(and(...conditions))
+    .orderBy(memberships.id);
+  return rows.map(({ membership, ...business }) => ({ ...membership, ...business }));
+}
 
 export async function getAccount(executor: Executor, userId: string): Promise<Account> {
   const [user] = await executor.select().from(users).where(eq(users.id, userId));
   if (!user?.email) throw new ApiError('unauthenticated');
 
-  const membershipRows = await executor
-    .select({ membership: memberships, businessName: businesses.name, timezone: businesses.timezone })
-    .from(memberships)
-    .innerJoin(businesses, eq(businesses.id, memberships.businessId))
-    .where(and(eq(memberships.userId, userId), ne(memberships.status, 'revoked')))
-    .orderBy(memberships.id);
-
+  const { deletionRequestedAt } = user;
   return {
     user: {
       ...user,
       email: user.email,
       createdAt: user.createdAt.toISOString(),
-      deletionRequestedAt: user.deletionRequestedAt?.toISOString() ?? null,
+      deletionRequestedAt: deletionRequestedAt && deletionRequestedAt.toISOString(),
+      erasureDueAt: deletionRequestedAt && getErasureDueAt(deletionRequestedAt).toISOString(),
     },
-    memberships: membershipRows.map(({ membership, ...business }) => ({ ...membership, ...business })),
+    memberships: await listMemberships(
+      executor,
+      eq(memberships.userId, userId),
+      ne(memberships.status, 'revoked'),
+    ),
   };
 }
 

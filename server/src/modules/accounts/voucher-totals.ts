@@ -1,0 +1,17 @@
+import { and, count, eq, sql, type SQL } from 'drizzle-orm';
+import { getOnlyRow, type Executor } from '../../db/database.ts';
+import { vouchers } from '../../db/schema/vouchers.ts';
+import { selectEffectiveStatus } from '../vouchers/records.ts';
+import type { VoucherTotals } from './schemas.ts';
+
+/** Totals the vouchers that match `condition` and are active at `now`. */
+export function sumActiveVouchers(executor: Executor, condition: SQL, now: Date): Promise<VoucherTotals> {
+  return executor
+    .select({
+      voucherCount: count(),
+      balanceCents: sql`coalesce(sum(${vouchers.balanceCents}), 0)`.mapWith(Number),
+    })
+    .from(vouchers)
+    .where(and(condition, eq(selectEffectiveStatus(now), 'active')))
+    .then(getOnlyRow);
+}
