@@ -1,4 +1,4 @@
-import { sql } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
 import type { Job } from 'graphile-worker';
 import type { Executor } from '../db/database.ts';
 
@@ -24,6 +24,15 @@ export async function enqueueJobs<Name extends keyof Tasks>(
     select count(*) from graphile_worker.add_jobs(
       array(select json_populate_recordset(null::graphile_worker.job_spec, ${jobSpecs}::json))
     )`);
+}
+
+/** An SQL expression that queues one job, for a statement that runs without a transaction. */
+export function buildEnqueueExpression<Name extends keyof Tasks>(
+  name: Name,
+  payload: Record<keyof Tasks[Name], SQL>,
+): SQL {
+  const entries = Object.entries<SQL>(payload).map(([key, value]) => sql`${key}::text, ${value}`);
+  return sql`(graphile_worker.add_job(${name}, json_build_object(${sql.join(entries, sql`, `)}))).id`;
 }
 
 /** Queues a copy of the running `job` for later. Unlike a retry, it uses up none of the job's attempts. */

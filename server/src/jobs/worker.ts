@@ -28,6 +28,9 @@ export function createRunnerOptions(context: Context): RunnerOptions {
     pgPool: context.database.$client,
     taskList: Object.fromEntries(tasks.map(([name, task]) => [name, redactTaskErrors(context, name, task)])),
     noHandleSignals: true,
+    // Without batching, the runner neither awaits the write of a job's outcome when it stops nor
+    // handles that write's failure.
+    preset: { worker: { completeJobBatchDelay: 20, failJobBatchDelay: 20 } },
     logger: new Logger(() => (level, message) => {
       context.logger[level === 'error' || level === 'warning' ? 'warn' : 'debug'](message);
     }),

@@ -15,7 +15,10 @@ export interface MailContent {
   heading: string;
   /** A code or an amount, shown large. */
   highlight?: string;
-  paragraphs: string[];
+  /** Shown as a table of labels and values. */
+  details?: { label: string; value: string }[];
+  /** An entry that is not a string is left out, so that a paragraph can be conditional. */
+  paragraphs: (string | false | null | undefined)[];
   action?: MailLink;
   unsubscribe?: MailLink;
 }
@@ -29,6 +32,9 @@ const renderHtml = Handlebars.compile<MailContent & { locale: Locale }>(`<!docty
 <tr><td style="padding:28px;background:#FFFFFF;border-radius:0 0 18px 18px;font-size:16px;line-height:24px">
 <h1 style="margin:0 0 16px;font-size:22px;line-height:30px">{{heading}}</h1>
 {{#if highlight}}<p style="margin:0 0 16px;padding:16px;background:#FEF1DE;border-radius:14px;font-size:32px;line-height:40px;font-weight:700;text-align:center">{{highlight}}</p>{{/if}}
+{{#if details}}<table cellpadding="0" cellspacing="0" style="width:100%;margin:0 0 20px;table-layout:fixed;font-size:14px;line-height:20px">
+{{#each details}}<tr><th scope="row" style="width:36%;padding:10px 8px 10px 0;border-bottom:1px solid #E9E4DA;color:#6B655A;font-weight:400;text-align:left;vertical-align:top">{{label}}</th><td style="padding:10px 0;border-bottom:1px solid #E9E4DA;font-weight:600;text-align:right">{{value}}</td></tr>{{/each}}
+</table>{{/if}}
 {{#each paragraphs}}<p style="margin:0 0 12px">{{this}}</p>{{/each}}
 {{#with action}}<a href="{{url}}" style="display:block;margin-top:20px;padding:14px;background:#FABB5B;border-radius:14px;color:#1B1813;font-weight:600;text-align:center;text-decoration:none">{{label}}</a>{{/with}}
 </td></tr>
@@ -37,9 +43,10 @@ const renderHtml = Handlebars.compile<MailContent & { locale: Locale }>(`<!docty
 </body>
 </html>`);
 
-function renderText({ heading, highlight, paragraphs, action, unsubscribe }: MailContent): string {
+function renderText({ heading, highlight, details, paragraphs, action, unsubscribe }: MailContent): string {
+  const detailLines = details?.map(({ label, value }) => `${label}: ${value}`).join('\n');
   const links = [action, unsubscribe].map((link) => link && `${link.label}: ${link.url}`);
-  return [heading, highlight, ...paragraphs, ...links].filter(Boolean).join('\n\n');
+  return [heading, highlight, detailLines, ...paragraphs, ...links].filter(Boolean).join('\n\n');
 }
 
 export function composeMail(to: string, locale: Locale, content: MailContent): MailMessage {
@@ -47,7 +54,7 @@ export function composeMail(to: string, locale: Locale, content: MailContent): M
     to,
     subject: content.subject,
     text: renderText(content),
-    html: renderHtml({ ...content, locale }),
+    html: renderHtml({ ...content, paragraphs: content.paragraphs.filter(Boolean), locale }),
     // RFC 8058 one-click unsubscribe.
     headers: content.unsubscribe && {
       'List-Unsubscribe': `<${content.unsubscribe.url}>`,

@@ -1,8 +1,10 @@
 import { and, eq, getTableColumns, inArray, isNull, gte, or, sql, type SQL } from 'drizzle-orm';
+import { v7 as createUuidV7 } from 'uuid';
 import type { Executor } from '../../db/database.ts';
 import { businesses } from '../../db/schema/businesses.ts';
 import { transactions, type CancelReason } from '../../db/schema/transactions.ts';
 import { vouchers, type VoucherRow } from '../../db/schema/vouchers.ts';
+import { enqueueJobs } from '../../jobs/queue.ts';
 import { getLocalDate } from '../../utils/local-date.ts';
 
 /** PostgreSQL takes 65,535 parameters in a statement. */
@@ -17,7 +19,7 @@ interface Cancellation {
 /**
  * Cancels the vouchers that match `condition`, and returns them as they were before. A used
  * voucher is cancelled too, so that no reversal can revive it. Expired and cancelled ones are final
- * and are skipped.
+ * and are skipped. A customer who loses a balance gets an e-mail, unless they asked for the erasure.
  */
 export async function recordCancellations(
   transaction: Executor,
@@ -48,6 +50,7 @@ export async function recordCancellations(
   const ledgerRows = lockedVouchers
     .filter((voucher) => voucher.balanceCents > 0)
     .map((voucher) => ({
+      id: createUuidV7(),
       businessId: voucher.businessId,
       voucherId: voucher.id,
       campaignId: voucher.campaignId,
@@ -62,6 +65,10 @@ export async function recordCancellations(
     }));
   for (let offset = 0; offset < ledgerRows.length; offset += INSERT_BATCH_SIZE) {
     await transaction.insert(transactions).values(ledgerRows.slice(offset, offset + INSERT_BATCH_SIZE));
+  }
+  if (reason !== 'account_deleted') {
+    const payloads = ledgerRows.map(({ id }) => ({ transactionId: id }));
+    await enqueueJobs(transaction, 'send_voucher_cancelled', payloads);
   }
   return lockedVouchers;
 }

@@ -3,6 +3,7 @@ import { v7 as createUuidV7 } from 'uuid';
 import type { Executor } from '../../db/database.ts';
 import { transactions } from '../../db/schema/transactions.ts';
 import { vouchers, type VoucherRow } from '../../db/schema/vouchers.ts';
+import { enqueueJobs } from '../../jobs/queue.ts';
 import type { Idempotency } from '../../utils/idempotency.ts';
 import { generateVoucherCode } from '../vouchers/codes.ts';
 import type { RuleColumns } from '../vouchers/usage-rules.ts';
@@ -78,7 +79,10 @@ async function insertVouchers(
   return new Set(result.rows.map((row) => row.voucher_id));
 }
 
-/** Creates one voucher and its `issue` row per recipient. Returns the voucher ids in the same order. */
+/**
+ * Creates one voucher, its `issue` row and its e-mail job per recipient. Returns the voucher ids in
+ * the same order.
+ */
 export async function recordIssues(
   transaction: Executor,
   template: VoucherTemplate,
@@ -91,5 +95,7 @@ export async function recordIssues(
     const insertedIds = await insertVouchers(transaction, template, actorUserId, pendingRecipients);
     pendingRecipients = pendingRecipients.filter(({ voucherId }) => !insertedIds.has(voucherId));
   }
-  return identifiedRecipients.map(({ voucherId }) => voucherId);
+  const payloads = identifiedRecipients.map(({ voucherId }) => ({ voucherId }));
+  await enqueueJobs(transaction, 'send_voucher_received', payloads);
+  return payloads.map(({ voucherId }) => voucherId);
 }

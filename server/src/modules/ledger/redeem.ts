@@ -4,6 +4,7 @@ import { definePreparedQuery, type Database } from '../../db/database.ts';
 import { isConstraintViolation } from '../../db/errors.ts';
 import { IDEMPOTENCY_CONSTRAINT, transactions } from '../../db/schema/transactions.ts';
 import { presentTokens, vouchers } from '../../db/schema/vouchers.ts';
+import { buildEnqueueExpression } from '../../jobs/queue.ts';
 import type { Idempotency } from '../../utils/idempotency.ts';
 
 export interface RedemptionEntry extends Idempotency {
@@ -19,6 +20,7 @@ export interface RedemptionEntry extends Idempotency {
 
 const { placeholder } = sql;
 const tokenHash = sql`${placeholder('tokenHash')}::text`;
+const redeemId = sql`${placeholder('redeemId')}::uuid`;
 const amountCents = sql`${placeholder('amountCents')}::integer`;
 const now = sql`${placeholder('now')}::timestamptz`;
 
@@ -64,7 +66,7 @@ export const getRedemptionStatement = definePreparedQuery((executor) => {
       ${placeholder('actorUserId')}, ${now}, ${placeholder('localDate')}, entry.*
     from debited_voucher, lateral (
       select
-        ${placeholder('redeemId')}::uuid, 'redeem', null, ${amountCents}, remainder_cents,
+        ${redeemId}, 'redeem', null, ${amountCents}, remainder_cents,
         ${placeholder('billCents')}::integer, ${placeholder('idempotencyKey')}::text, ${placeholder('requestHash')}::text
       union all
       select ${placeholder('remainderId')}::uuid, 'cancel', 'single_use', remainder_cents, 0, null, null, null
@@ -72,9 +74,15 @@ export const getRedemptionStatement = definePreparedQuery((executor) => {
     ) as entry
     returning type, balance_after_cents`);
 
+  const enqueueReceipt = buildEnqueueExpression('send_debit_receipt', { transactionId: redeemId });
+
   return executor
     .with(lockedToken, debitedVoucher, usedToken, ledgerRows)
-    .select({ balanceAfterCents: ledgerRows.balanceAfterCents })
+    .select({
+      balanceAfterCents: ledgerRows.balanceAfterCents,
+      // A typed code can be used without its customer, who therefore gets a receipt.
+      receiptJobId: sql`case when ${tokenHash} is null then ${enqueueReceipt} end`,
+    })
     .from(ledgerRows)
     .where(sql`${ledgerRows.type} = 'redeem'`)
     .prepare('record_redemption');
@@ -85,14 +93,14 @@ export async function recordRedemption(
   database: Database,
   entry: RedemptionEntry,
 ): Promise<{ id: string; balanceAfterCents: number } | null> {
-  const redeemId = createUuidV7();
+  const id = createUuidV7();
   try {
     const [row] = await getRedemptionStatement(database).execute({
       ...entry,
-      redeemId,
+      redeemId: id,
       remainderId: createUuidV7(),
     });
-    return row ? { id: redeemId, balanceAfterCents: row.balanceAfterCents } : null;
+    return row ? { id, balanceAfterCents: row.balanceAfterCents } : null;
   } catch (error) {
     if (isConstraintViolation(error, IDEMPOTENCY_CONSTRAINT)) return null;
     throw error;
