@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { parseMoney } from '../../src/utils/money.js';
+import { parseMoney } from '../../src/utils/money.ts';
 
 describe('parseMoney', () => {
   test.each([
