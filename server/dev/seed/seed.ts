@@ -2,6 +2,7 @@ import type { Context } from '../../src/context.ts';
 import { users } from '../../src/db/schema/users.ts';
 import type { Member } from '../../src/modules/auth/sessions.ts';
 import type { PersonKey } from './people.ts';
+import { seedPurchases } from './purchases.ts';
 import { Seeder } from './seeder.ts';
 
 const REGULAR_CUSTOMERS: PersonKey[] = ['joao', 'bia', 'rafael'];
@@ -119,6 +120,7 @@ export async function seedDatabaseIfEmpty(context: Context): Promise<void> {
   const birthdayVoucher = await seeder.issueVoucher(cafe, 'marina', { campaignId: birthday });
 
   await seedWeekOfDebits(seeder, cafe, cashier, cafeGift);
+  await seedPurchases(seeder, cafe, cafeGift);
   seeder.setTimeAgo({ minutes: 3 });
   await seeder.redeemVoucher(cashier, birthdayVoucher, 2000, 3490);
 }

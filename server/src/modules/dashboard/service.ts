@@ -1,16 +1,19 @@
 import { and, between, eq, sql } from 'drizzle-orm';
 import type { Context } from '../../context.ts';
 import { campaigns } from '../../db/schema/campaigns.ts';
+import { purchases } from '../../db/schema/purchases.ts';
 import { transactions } from '../../db/schema/transactions.ts';
 import { vouchers } from '../../db/schema/vouchers.ts';
 import { addLocalDays, getLocalDate } from '../../utils/local-date.ts';
 import type { Member } from '../auth/sessions.ts';
 import { listCampaigns } from '../campaigns/queries.ts';
 import type { Campaign } from '../campaigns/schemas.ts';
+import { listPurchases } from '../purchases/queries.ts';
 import type { DailyTotal, Dashboard } from './schemas.ts';
 
 const CHART_DAY_COUNT = 7;
 const OPEN_CAMPAIGN_COUNT = 5;
+const PENDING_PURCHASE_COUNT = 5;
 
 /** Only days with a debit have a row. A reversed debit counts in neither the total nor the count. */
 function queryDailyTotals(
@@ -42,6 +45,22 @@ async function listOpenCampaigns(context: Context, member: Member): Promise<Camp
   return (await listCampaigns(context, member, { status: 'active', limit: OPEN_CAMPAIGN_COUNT })).items;
 }
 
+async function getPurchaseSection(
+  context: Context,
+  { businessId, permissions }: Member,
+): Promise<Pick<Dashboard, 'pendingPurchases' | 'pendingPurchaseCount'>> {
+  if (!permissions.includes('purchases')) return { pendingPurchases: [], pendingPurchaseCount: 0 };
+  const [awaitingVoucher, awaitingPayment, pendingPurchaseCount] = await Promise.all([
+    listPurchases(context, businessId, { voucher: 'pending', limit: PENDING_PURCHASE_COUNT }),
+    listPurchases(context, businessId, { status: 'pending', limit: PENDING_PURCHASE_COUNT }),
+    context.database.$count(
+      purchases,
+      and(eq(purchases.businessId, businessId), eq(purchases.status, 'pending')),
+    ),
+  ]);
+  return { pendingPurchases: [...awaitingVoucher.items, ...awaitingPayment.items], pendingPurchaseCount };
+}
+
 async function hasAnyRow(
   { database }: Context,
   member: Member,
@@ -58,9 +77,10 @@ async function hasAnyRow(
 export async function getDashboard(context: Context, member: Member): Promise<Dashboard> {
   const today = getLocalDate(context.clock.getTime(), member.timezone);
   const firstDate = addLocalDays(today, 1 - CHART_DAY_COUNT);
-  const [totals, openCampaigns, hasCampaigns, hasVouchers] = await Promise.all([
+  const [totals, openCampaigns, purchaseSection, hasCampaigns, hasVouchers] = await Promise.all([
     queryDailyTotals(context, member, firstDate, today),
     listOpenCampaigns(context, member),
+    getPurchaseSection(context, member),
     hasAnyRow(context, member, campaigns),
     hasAnyRow(context, member, vouchers),
   ]);
@@ -73,6 +93,7 @@ export async function getDashboard(context: Context, member: Member): Promise<Da
       getTotal(addLocalDays(firstDate, dayIndex)),
     ),
     openCampaigns,
+    ...purchaseSection,
     hasCampaigns,
     hasVouchers,
   };

@@ -6,6 +6,7 @@ import { assertSameRequest, type Idempotency } from '../../utils/idempotency.ts'
 import type { Member } from '../auth/sessions.ts';
 import { resolveCustomer } from '../customers/service.ts';
 import { recordIssues } from '../ledger/issue.ts';
+import { lockLinkablePurchase } from '../purchases/status.ts';
 import { getVoucherRecord, serializeBusinessVoucher } from './records.ts';
 import type { BusinessVoucher, NewVoucher } from './schemas.ts';
 import { loadVoucherTemplate } from './template.ts';
@@ -38,11 +39,13 @@ export async function issueVoucher(
   idempotency: Idempotency,
 ): Promise<BusinessVoucher> {
   const now = context.clock.getTime();
+  const { valueCents, purchaseId } = newVoucher;
 
   const voucherId = await runInTransaction(context.database, async (transaction) => {
     const template = await loadVoucherTemplate(transaction, member.businessId, newVoucher, now);
+    if (purchaseId) await lockLinkablePurchase(transaction, member.businessId, purchaseId);
     const customer = await resolveCustomer(transaction, newVoucher, now);
-    const recipient = { ...customer, ...idempotency, valueCents: newVoucher.valueCents };
+    const recipient = { ...customer, ...idempotency, valueCents, purchaseId };
     return getOnlyRow(await recordIssues(transaction, template, member.userId, [recipient]));
   }).catch(async (error: unknown) => {
     // A repeated request fails on the unique key, or earlier if the campaign has closed since.

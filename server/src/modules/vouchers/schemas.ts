@@ -32,6 +32,7 @@ export const newVoucherSchema = z
     customerEmail: emailSchema,
     customerUserId: idSchema,
     valueCents: amountCentsSchema,
+    purchaseId: idSchema,
     ...voucherTemplateFields,
   })
   .partial()
