@@ -7,7 +7,7 @@ const SHUTDOWN_TIMEOUT_MS = 15_000;
 /** Listens and runs jobs until SIGINT or SIGTERM, then lets requests and jobs in progress finish. */
 export async function serveApp(app: FastifyInstance): Promise<void> {
   const { config, database, logger } = app.context;
-  const jobWorker = await startJobWorker(app.context);
+  const jobWorker = startJobWorker(app.context);
 
   closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS }, async ({ err }) => {
     if (err) logger.fatal({ err }, 'Uncaught error');

@@ -1,9 +1,12 @@
+import { addAbortListener } from 'node:events';
+import { setTimeout } from 'node:timers/promises';
 import { Logger, run, type RunnerOptions, type Task } from 'graphile-worker';
 import type { Context } from '../context.ts';
 import { createDatabase } from '../db/database.ts';
 import { CRONTAB, createTaskList } from './tasks.ts';
 
 const JOB_CONCURRENCY = 4;
+const RESTART_DELAY_MS = 1_000;
 const BATCH_STATEMENT_TIMEOUT_MS = 300_000;
 
 export interface JobWorker {
@@ -37,20 +40,37 @@ export function createRunnerOptions(context: Context): RunnerOptions {
   };
 }
 
+/** The runner stops by itself when the database fails it, so this starts another until `signal` aborts. */
+async function superviseRunner(context: Context, signal: AbortSignal): Promise<void> {
+  while (!signal.aborted) {
+    try {
+      const runner = await run({
+        ...createRunnerOptions(context),
+        concurrency: JOB_CONCURRENCY,
+        crontab: CRONTAB,
+      });
+      // `stop` rejects when the runner is already stopping, which `promise` then awaits.
+      const listener = addAbortListener(signal, () => void runner.stop().catch(() => undefined));
+      await runner.promise.finally(() => listener[Symbol.dispose]());
+    } catch (error) {
+      context.logger.error({ err: error }, 'Job runner failed');
+    }
+    if (!signal.aborted) await setTimeout(RESTART_DELAY_MS);
+  }
+}
+
 /** Jobs get a pool of their own, so that they never hold a connection that a request needs. */
-export async function startJobWorker(context: Context): Promise<JobWorker> {
+export function startJobWorker(context: Context): JobWorker {
   const database = createDatabase(context.config.DATABASE_URL, context.logger, {
     max: JOB_CONCURRENCY + 2,
     statement_timeout: BATCH_STATEMENT_TIMEOUT_MS,
   });
-  const runner = await run({
-    ...createRunnerOptions({ ...context, database }),
-    concurrency: JOB_CONCURRENCY,
-    crontab: CRONTAB,
-  });
+  const abortController = new AbortController();
+  const supervision = superviseRunner({ ...context, database }, abortController.signal);
   return {
     async stop() {
-      await runner.stop();
+      abortController.abort();
+      await supervision;
       await database.$client.end();
     },
   };
