@@ -8,6 +8,8 @@ export default defineConfig({
     env: { TZ: 'Asia/Tokyo' },
     // Each file opens a pool, and PostgreSQL allows 100 connections by default.
     maxWorkers: 2,
+    // No test mocks a module, so the files of one worker can share their imports.
+    isolate: false,
     testTimeout: 60_000,
     hookTimeout: 60_000,
   },

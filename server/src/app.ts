@@ -4,7 +4,8 @@ import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod
 import type { Context } from './context.ts';
 import { ApiError } from './errors.ts';
 import { registerAccessControl } from './plugins/access.ts';
-import { handleError } from './plugins/errors.ts';
+import { registerConnectionDraining } from './plugins/connection-draining.ts';
+import { handleClientError, handleError } from './plugins/errors.ts';
 import { registerOpenApi } from './plugins/openapi.ts';
 import { registerRequestLog } from './plugins/request-log.ts';
 import { ROUTE_PLUGINS } from './routes.ts';
@@ -13,9 +14,13 @@ declare module 'fastify' {
   interface FastifyInstance {
     context: Context;
   }
+  interface FastifyRequest {
+    receivedAt: Date;
+  }
 }
 
 const JSON_BODY_LIMIT_BYTES = 64 * 1024;
+const REQUEST_UPLOAD_TIMEOUT_MS = 120_000;
 
 /** Builds the API without listening. */
 export async function buildApp(context: Context): Promise<FastifyInstance> {
@@ -24,7 +29,9 @@ export async function buildApp(context: Context): Promise<FastifyInstance> {
     logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: JSON_BODY_LIMIT_BYTES,
     trustProxy: context.config.TRUSTED_PROXIES,
+    requestTimeout: REQUEST_UPLOAD_TIMEOUT_MS,
     frameworkErrors: handleError,
+    clientErrorHandler: handleClientError,
     // Fastify's own 503 during shutdown has another shape; requests in progress finish instead.
     return503OnClosing: false,
   });
@@ -37,11 +44,14 @@ export async function buildApp(context: Context): Promise<FastifyInstance> {
   });
 
   await app.register(helmet);
-  app.addHook('onRequest', (_request, reply, done) => {
+  app.decorateRequest('receivedAt');
+  app.addHook('onRequest', (request, reply, done) => {
+    request.receivedAt = context.clock.getTime();
     // Responses hold balances and voucher codes, which no HTTP cache may keep, the phone's included.
     reply.header('cache-control', 'no-store');
     done();
   });
+  registerConnectionDraining(app);
   registerRequestLog(app);
   registerAccessControl(app);
   await registerOpenApi(app);

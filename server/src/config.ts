@@ -13,6 +13,10 @@ const secureUrlSchema = z
     'must be https unless the host is loopback',
   );
 
+const proxyRangeSchema = z
+  .union([z.cidrv4(), z.cidrv6()], 'must be a CIDR range')
+  .refine((range) => !range.endsWith('/0'), 'must not trust every address');
+
 const databaseEnvironmentSchema = z.object({ DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }) });
 
 const environmentSchema = databaseEnvironmentSchema
@@ -23,13 +27,15 @@ const environmentSchema = databaseEnvironmentSchema
     LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
     PUBLIC_URL: secureUrlSchema,
     AUTH_SECRET: z.string().min(32),
-    SMTP_URL: z.url({ protocol: /^smtps?$/ }),
+    SMTP_URL: z
+      .url({ protocol: /^smtps?$/, hostname: /./ })
+      .refine((url) => !/%(?![0-9a-f]{2})/i.test(url), 'must have % encoded as %25'),
     MAIL_FROM: z.string().includes('@'),
     TRUSTED_PROXIES: z
       .string()
       .default('127.0.0.0/8,::1/128')
       .transform((list) => list.split(',').map((range) => range.trim()))
-      .pipe(z.array(z.union([z.cidrv4(), z.cidrv6()], 'must be a CIDR range'))),
+      .pipe(z.array(proxyRangeSchema)),
     APP_STORE_URL: secureUrlSchema.optional(),
     PLAY_STORE_URL: secureUrlSchema.optional(),
     PAYMENT_PROVIDER_URL: secureUrlSchema.optional(),

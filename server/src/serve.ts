@@ -9,7 +9,12 @@ export async function serveApp(app: FastifyInstance): Promise<void> {
   const { config, database, logger } = app.context;
   const jobWorker = startJobWorker(app.context);
 
-  closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS }, async ({ err }) => {
+  // The default logger prints an error's message, which can hold personal data.
+  const shutdownLogger = {
+    error: (cause: unknown) =>
+      typeof cause === 'string' ? logger.error(cause) : logger.error({ err: cause }, 'Shutdown failed'),
+  };
+  closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS, logger: shutdownLogger }, async ({ err }) => {
     if (err) logger.fatal({ err }, 'Uncaught error');
     await Promise.all([app.close(), jobWorker.stop()]);
     await database.$client.end();

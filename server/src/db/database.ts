@@ -1,28 +1,38 @@
+import { sql } from 'drizzle-orm';
 import { drizzle, type NodePgDatabase, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
 import type { PgDatabase } from 'drizzle-orm/pg-core';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import { ApiError } from '../errors.ts';
+import { isTransientDatabaseError } from './errors.ts';
 
 export type Database = NodePgDatabase & { $client: pg.Pool };
 /** The database, or one of its open transactions. */
-export type Executor = PgDatabase<NodePgQueryResultHKT>;
+export type Executor = Omit<PgDatabase<NodePgQueryResultHKT>, 'transaction'>;
 
 const POOL_SIZE = 16;
 // Both are well inside the app's 10 s request timeout.
 const CONNECTION_TIMEOUT_MS = 2_000;
 const STATEMENT_TIMEOUT_MS = 4_000;
+const KEEP_ALIVE_DELAY_MS = 10_000;
 
 export function createDatabase(
   databaseUrl: string,
   logger: Logger,
   poolOptions: pg.PoolConfig = {},
 ): Database {
+  const statementTimeoutMs = Number(poolOptions.statement_timeout ?? STATEMENT_TIMEOUT_MS);
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     max: POOL_SIZE,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-    statement_timeout: STATEMENT_TIMEOUT_MS,
+    statement_timeout: statementTimeoutMs,
+    // Client-side, for a hung connection on which PostgreSQL's own timeout error never arrives.
+    query_timeout: statementTimeoutMs * 1.25,
+    // Releases the locks of an instance that hangs or loses its network inside a transaction.
+    idle_in_transaction_session_timeout: statementTimeoutMs * 2,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
     ...poolOptions,
   });
   // An unhandled 'error' event ends the process. The pool listens to idle clients only.
@@ -33,7 +43,19 @@ export function createDatabase(
   return drizzle({ client: pool, casing: 'snake_case' });
 }
 
-/** Replaces `database.transaction`, which leaks its pool slot when BEGIN fails. */
+async function rollBackTransaction(client: pg.PoolClient): Promise<boolean> {
+  try {
+    await client.query('rollback');
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+/**
+ * Replaces `database.transaction`, which leaks its pool slot when BEGIN fails, and which waits for
+ * ROLLBACK on a hung connection and then returns that connection to the pool.
+ */
 export async function runInTransaction<Result>(
   database: Database,
   operation: (transaction: Executor) => Promise<Result>,
@@ -41,10 +63,19 @@ export async function runInTransaction<Result>(
   const client = await database.$client.connect().catch((cause: unknown) => {
     throw new ApiError('service_unavailable', { cause });
   });
+  const transaction = drizzle({ client, casing: 'snake_case' });
+  let isClientReusable = true;
   try {
-    return await drizzle({ client, casing: 'snake_case' }).transaction(operation);
+    await transaction.execute(sql`begin`);
+    const result = await operation(transaction);
+    await transaction.execute(sql`commit`);
+    return result;
+  } catch (error) {
+    // Closing the connection rolls the transaction back too.
+    isClientReusable = !isTransientDatabaseError(error) && (await rollBackTransaction(client));
+    throw error;
   } finally {
-    client.release();
+    client.release(!isClientReusable);
   }
 }
 

@@ -1,8 +1,11 @@
 import { DrizzleQueryError } from 'drizzle-orm';
 import pg from 'pg';
 
-/** SQLSTATE classes: connection exception, transaction rollback, insufficient resources, operator intervention. */
-const TRANSIENT_SQLSTATE = /^(08|40|53|57)/;
+/**
+ * The classes connection exception, transaction rollback, insufficient resources and operator
+ * intervention; a write to a standby during a failover; and the idle-in-transaction timeout.
+ */
+const TRANSIENT_SQLSTATE = /^(08|40|53|57|25006|25P03)/;
 
 export function isConstraintViolation(error: unknown, constraintName: string): boolean {
   return (

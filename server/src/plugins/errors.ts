@@ -1,4 +1,5 @@
-import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import type { Socket } from 'node:net';
+import type { ConnectionError, FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import { isTransientDatabaseError } from '../db/errors.ts';
@@ -48,4 +49,17 @@ export function handleError(error: FastifyError, request: FastifyRequest, reply:
   if (status >= 500) request.log.error({ err: error }, 'Request failed');
   if (details?.retryAfterSeconds) reply.header('retry-after', details.retryAfterSeconds);
   reply.status(status).type('application/json').send({ code, message, details });
+}
+
+/** Answers a request that Node's HTTP parser refused, which no route or error handler sees. */
+export function handleClientError(error: ConnectionError, socket: Socket): void {
+  if (socket.writable) {
+    const body = JSON.stringify({
+      code: 'invalid_request',
+      message: `The HTTP request is malformed, too large or too slow (${error.code}).`,
+    });
+    const headers = `Connection: close\r\nContent-Type: application/json\r\nContent-Length: ${body.length}`;
+    socket.write(`HTTP/1.1 400 Bad Request\r\n${headers}\r\n\r\n${body}`);
+  }
+  socket.destroy();
 }

@@ -1,19 +1,9 @@
 import { expect, test } from 'vitest';
+import { countOutcomes, holdLock, runInParallel } from '../support/concurrency.ts';
 import { createVoucherScenario } from '../support/scenarios.ts';
 import { startTestServer } from '../support/server.ts';
 
 const server = await startTestServer();
-
-function runInParallel(count, operation) {
-  return Promise.all(Array.from({ length: count }, (_, index) => operation(index)));
-}
-
-function countOutcomes(responses) {
-  const counts = {};
-  for (const { body } of responses)
-    counts[body.code ?? 'debited'] = (counts[body.code ?? 'debited'] ?? 0) + 1;
-  return counts;
-}
 
 test('200 parallel debits never overspend', async () => {
   const { owner, createToken, readVoucher } = await createVoucherScenario(server, { valueCents: 5050 });
@@ -23,7 +13,7 @@ test('200 parallel debits never overspend', async () => {
     tokens.map((token) => owner.post('/redeem', { token, amountCents: 100 })),
   );
 
-  expect(countOutcomes(responses)).toEqual({ debited: 50, amount_exceeds_balance: 150 });
+  expect(countOutcomes(responses)).toEqual({ success: 50, amount_exceeds_balance: 150 });
   expect((await readVoucher()).balanceCents).toBe(50);
 });
 
@@ -42,7 +32,7 @@ test('one token sent 50 times debits once', async () => {
 
   const responses = await runInParallel(50, () => owner.post('/redeem', { token, amountCents: 100 }));
 
-  expect(countOutcomes(responses)).toEqual({ debited: 1, token_expired: 49 });
+  expect(countOutcomes(responses)).toEqual({ success: 1, token_expired: 49 });
   expect((await readVoucher()).balanceCents).toBe(4900);
 });
 
@@ -56,7 +46,7 @@ test.each(['token', 'code'])(
       owner.post('/redeem', body, { 'idempotency-key': 'key-1' }),
     );
 
-    expect(countOutcomes(responses)).toEqual({ debited: 50 });
+    expect(countOutcomes(responses)).toEqual({ success: 50 });
     expect(new Set(responses.map((response) => JSON.stringify(response.body))).size).toBe(1);
     expect((await readVoucher()).balanceCents).toBe(4900);
   },
@@ -67,7 +57,7 @@ test('a single-use voucher takes one of 20 parallel debits', async () => {
 
   const responses = await runInParallel(20, () => owner.post('/redeem', { code, amountCents: 100 }));
 
-  expect(countOutcomes(responses)).toEqual({ debited: 1, voucher_used: 19 });
+  expect(countOutcomes(responses)).toEqual({ success: 1, voucher_used: 19 });
 });
 
 test('20 parallel reversals of one debit restore it once', async () => {
@@ -80,4 +70,21 @@ test('20 parallel reversals of one debit restore it once', async () => {
 
   expect(responses.filter(({ status }) => status === 201)).toHaveLength(1);
   expect((await readVoucher()).balanceCents).toBe(5000);
+});
+
+test.each([
+  ['presentation_restricted', 'presentation_allowed = false'],
+  ['voucher_cancelled', `status = 'cancelled', balance_cents = 0`],
+  ['amount_exceeds_balance', 'balance_cents = 50, redeemed_cents = 4950'],
+])('a change between the read and the write gives %s', async (expectedCode, assignments) => {
+  const { owner, voucher, createToken, readVoucher } = await createVoucherScenario(server);
+  const token = await createToken();
+  const lock = await holdLock(server, `update vouchers set ${assignments} where id = $1`, [voucher.id]);
+  const debit = owner.post('/redeem', { token, amountCents: 100 });
+  await lock.waitForBlockedQueries();
+
+  await lock.release();
+
+  expect((await debit).body.code).toBe(expectedCode);
+  expect((await readVoucher()).transactions).toHaveLength(1);
 });

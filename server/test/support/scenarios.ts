@@ -15,6 +15,10 @@ export function getSuccessBody(response) {
   return response.body;
 }
 
+export function expectError(response, status, code) {
+  expect({ status: response.status, code: response.body.code }).toEqual({ status, code });
+}
+
 /** A signed-in user: a client with `id` and `email`. */
 export async function createUser(server, fields = {}) {
   const now = server.clock.getTime();
@@ -78,8 +82,8 @@ export async function createCampaign(member, fields = {}) {
 }
 
 /** A business, a campaign, and a customer with a voucher of 5000 cents unless `voucherFields` differ. */
-export async function createVoucherScenario(server, voucherFields = {}) {
-  const owner = await createOwner(server);
+export async function createVoucherScenario(server, voucherFields = {}, businessFields = {}) {
+  const owner = await createOwner(server, businessFields);
   const campaign = await createCampaign(owner);
   const customer = await createUser(server, { displayName: 'Marina Souza' });
   const voucher = getSuccessBody(

@@ -56,7 +56,8 @@ export const redemptionRoutes: FastifyPluginAsyncZod = async (app) => {
     },
     async (request, reply) => {
       const idempotency = readIdempotency(context.config, request);
-      return reply.status(201).send(await redeemVoucher(context, request.member, request.body, idempotency));
+      const { member, body, receivedAt } = request;
+      return reply.status(201).send(await redeemVoucher(context, member, body, idempotency, receivedAt));
     },
   );
 

@@ -14,6 +14,11 @@ import type { Credential, RedemptionRequest } from './schemas.ts';
 
 /** A second pass explains a lost race. A third is needed only if that change was undone meanwhile. */
 const MAX_PASS_COUNT = 3;
+/**
+ * The app abandons a request after 10 s and then asks whether it debited. A write takes at most 2 s
+ * for a connection and 4 s for its statement, so one that starts in time has ended by then.
+ */
+const WRITE_START_DEADLINE_MS = 3_000;
 
 export async function previewRedemption(
   context: Context,
@@ -35,6 +40,7 @@ async function attemptRedemption(
   member: Member,
   request: RedemptionRequest,
   idempotency: Idempotency,
+  receivedAt: Date,
 ): Promise<Receipt | null> {
   const lookup = await lookUpCredential(context, member, request, idempotency.idempotencyKey);
   if (lookup.previousDebit && idempotency.idempotencyKey !== null) {
@@ -47,6 +53,12 @@ async function attemptRedemption(
   if (errorCode) throw new ApiError(errorCode);
 
   const { now } = attempt;
+  if (now.getTime() - receivedAt.getTime() > WRITE_START_DEADLINE_MS) {
+    throw new ApiError('service_unavailable', {
+      message: `The debit could not start within ${WRITE_START_DEADLINE_MS} ms. Nothing was debited.`,
+    });
+  }
+
   const debit = {
     voucherId: record.voucher.id,
     amountCents: request.amountCents,
@@ -80,9 +92,10 @@ export async function redeemVoucher(
   member: Member,
   request: RedemptionRequest,
   idempotency: Idempotency,
+  receivedAt: Date = context.clock.getTime(),
 ): Promise<Receipt> {
   for (let passIndex = 0; passIndex < MAX_PASS_COUNT; passIndex += 1) {
-    const receipt = await attemptRedemption(context, member, request, idempotency);
+    const receipt = await attemptRedemption(context, member, request, idempotency, receivedAt);
     if (receipt) return receipt;
   }
   throw new ApiError('service_unavailable', {
