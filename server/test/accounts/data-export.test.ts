@@ -1,5 +1,4 @@
 import { expect, test } from 'vitest';
-import { purchases } from '../../src/db/schema/purchases.ts';
 import { createOwner, createUser, createVoucherScenario } from '../support/scenarios.ts';
 import { START_TIME, startTestServer } from '../support/server.ts';
 
@@ -8,13 +7,11 @@ const server = await startTestServer();
 test("the export holds the user's profile, sessions, vouchers, transactions and purchases", async () => {
   const { owner, customer, voucher, redeem } = await createVoucherScenario(server);
   await redeem(2000);
-  await server.database.insert(purchases).values({
-    businessId: owner.businessId,
+  await owner.post('/purchases', {
     customerUserId: customer.id,
     amountCents: 1000,
-    method: 'link',
-    status: 'pending',
-    createdAt: server.clock.getTime(),
+    method: 'manual',
+    tenderType: 'cash',
   });
 
   const { body } = await customer.get('/me/export');

@@ -78,15 +78,23 @@ test('no table of any schema holds the name, the address or the phone after eras
   const user = await createOwner(server);
   await user.patch('/me', { displayName: 'Zuleica Quintanilha', phone: '(31) 98877-6655' });
   const successor = await createRepresentative(server, user, []);
-  await server.database
-    .update(businesses)
-    .set({ pixKey: user.email })
-    .where(eq(businesses.id, user.businessId));
+  getSuccessBody(
+    await user.sendRequest('PUT', '/business/pix', { pixKey: '(31) 98877-6655', pixCity: 'Recife' }),
+  );
   const { id: campaignId } = await createCampaign(user);
   const issue = { campaignId, customerEmail: user.email };
   const voucher = getSuccessBody(await user.post('/vouchers', issue, { 'idempotency-key': 'key-1' }));
   const { code } = getSuccessBody(await user.get(`/vouchers/${voucher.id}`));
   getSuccessBody(await user.post('/redeem', { code, amountCents: 100 }));
+  getSuccessBody(
+    await user.post('/purchases', {
+      amountCents: 1000,
+      method: 'manual',
+      tenderType: 'pix',
+      customerEmail: user.email,
+      autoIssue: { campaignId, recipientEmail: user.email },
+    }),
+  );
   getSuccessBody(await user.post('/business/transfer', { membershipId: successor.membershipId }));
   getSuccessBody(await successor.post('/customers/lookup', { query: '31988776655' }));
   await requestSignInCode(user.email);

@@ -1,7 +1,6 @@
 import { eq } from 'drizzle-orm';
 import { describe, expect, test } from 'vitest';
 import { businesses } from '../../src/db/schema/businesses.ts';
-import { purchases } from '../../src/db/schema/purchases.ts';
 import {
   createOwner,
   createRepresentative,
@@ -16,16 +15,8 @@ function transferBusiness(owner, { membershipId }) {
   return owner.post('/business/transfer', { membershipId });
 }
 
-function createPendingPurchase({ businessId }) {
-  return server.database
-    .insert(purchases)
-    .values({
-      businessId,
-      amountCents: 1000,
-      method: 'link',
-      status: 'pending',
-      createdAt: server.clock.getTime(),
-    });
+function createPendingPurchase(owner) {
+  return owner.post('/purchases', { amountCents: 1000, method: 'manual', tenderType: 'cash' });
 }
 
 describe('ownership options', () => {
@@ -173,6 +164,33 @@ describe('closing', () => {
 
     expect(body.details.reason).toBe('purchases_pending');
     expect((await readVoucher()).status).toBe('active');
+  });
+
+  test('never succeeds together with a parallel new purchase', async () => {
+    for (let round = 0; round < 20; round += 1) {
+      const owner = await createOwner(server);
+
+      const responses = await Promise.all([owner.post('/business/close'), createPendingPurchase(owner)]);
+
+      expect(responses.filter(({ status }) => status < 300)).toHaveLength(1);
+    }
+  });
+
+  test('e-mails each customer who loses a balance', async () => {
+    const { owner, customer, redeem } = await createVoucherScenario(server);
+    await redeem(2000);
+    await customer.patch('/me', { locale: 'en' });
+
+    await owner.post('/business/close');
+    await server.runJobs();
+
+    expect(server.mailer.messages).toContainEqual(
+      expect.objectContaining({
+        to: customer.email,
+        subject: expect.stringContaining('cancelled'),
+        text: expect.stringContaining('30.00'),
+      }),
+    );
   });
 
   test('leaves no active voucher among parallel issues', async () => {

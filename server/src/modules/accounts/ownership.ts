@@ -104,6 +104,8 @@ export async function closeBusiness({ database, clock }: Context, owner: Member)
       });
     }
 
+    // Tens of thousands of vouchers take longer than a request's statement timeout.
+    await transaction.execute(sql`set local statement_timeout = '60s'`);
     const now = clock.getTime();
     await transaction
       .update(businesses)

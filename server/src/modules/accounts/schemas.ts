@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { PURCHASE_METHODS, PURCHASE_STATUSES } from '../../db/schema/purchases.ts';
+import { PURCHASE_METHODS, PURCHASE_STATUSES, TENDER_TYPES } from '../../db/schema/purchases.ts';
 import { idSchema, instantSchema } from '../../utils/schemas.ts';
 import { transactionSchema } from '../transactions/schemas.ts';
 import { membershipSchema, userSchema } from '../users/schemas.ts';
@@ -48,6 +48,7 @@ export const dataExportSchema = z
         businessName: z.string(),
         amountCents: z.int(),
         method: z.enum(PURCHASE_METHODS),
+        tenderType: z.enum(TENDER_TYPES).nullable(),
         status: z.enum(PURCHASE_STATUSES),
         createdAt: instantSchema,
         confirmedAt: instantSchema.nullable(),
