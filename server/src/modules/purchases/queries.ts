@@ -1,4 +1,4 @@
-import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, inArray, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import type { Context } from '../../context.ts';
 import { createPage, isAfterCursor, type Page, type PageQuery } from '../../db/pagination.ts';
@@ -60,6 +60,14 @@ async function queryPurchases(
   condition: SQL | undefined,
   { cursor, limit }: PageQuery,
 ): Promise<Page<Purchase>> {
+  // Limited first, or the planner hashes every voucher to compute the flags of one page.
+  const pageIds = database
+    .select({ id: purchases.id })
+    .from(purchases)
+    .where(and(eq(purchases.businessId, businessId), condition, isAfterCursor(purchases.id, cursor)))
+    .orderBy(desc(purchases.id))
+    .limit(limit + 1);
+
   const latestVoucher = database
     .select({
       id: vouchers.id,
@@ -93,9 +101,8 @@ async function queryPurchases(
     .leftJoin(customers, eq(customers.id, purchases.customerUserId))
     .leftJoin(recipients, eq(recipients.id, purchases.autoIssueUserId))
     .leftJoinLateral(latestVoucher, sql`true`)
-    .where(and(eq(purchases.businessId, businessId), condition, isAfterCursor(purchases.id, cursor)))
-    .orderBy(desc(purchases.id))
-    .limit(limit + 1);
+    .where(inArray(purchases.id, pageIds))
+    .orderBy(desc(purchases.id));
 
   const items = rows.map(({ purchase, business, campaign, customer, recipient, ...voucherFields }) => {
     const reference = getReference(purchase);
