@@ -16,6 +16,7 @@ const ENGLISH_LABELS = {
     issuedAt: 'Issued at',
     createdAt: 'Created at',
     confirmedAt: 'Confirmed at',
+    refundedAt: 'Refunded at',
     expiryDate: 'Valid until',
     method: 'Method',
     campaign: 'Campaign',
@@ -49,7 +50,7 @@ const ENGLISH_LABELS = {
   },
   voucherStatuses: { active: 'Active', used: 'Used up', expired: 'Expired', cancelled: 'Cancelled' },
   purchaseStatuses: { pending: 'Pending', failed: 'Failed', confirmed: 'Confirmed', refunded: 'Refunded' },
-  paymentMethods: { link: 'Payment link', cash: 'Cash', pix: 'Pix', card: 'Card' },
+  paymentMethods: { link: 'Payment link', manual: 'Counter', cash: 'Cash', pix: 'Pix', card: 'Card' },
 };
 
 export type Labels = typeof ENGLISH_LABELS;
@@ -70,6 +71,7 @@ const PORTUGUESE_LABELS: Labels = {
     issuedAt: 'Emitido em',
     createdAt: 'Criada em',
     confirmedAt: 'Confirmada em',
+    refundedAt: 'Reembolsada em',
     expiryDate: 'Válido até',
     method: 'Forma de pagamento',
     campaign: 'Campanha',
@@ -108,7 +110,13 @@ const PORTUGUESE_LABELS: Labels = {
     confirmed: 'Confirmada',
     refunded: 'Reembolsada',
   },
-  paymentMethods: { link: 'Link de pagamento', cash: 'Dinheiro', pix: 'Pix', card: 'Cartão' },
+  paymentMethods: {
+    link: 'Link de pagamento',
+    manual: 'Balcão',
+    cash: 'Dinheiro',
+    pix: 'Pix',
+    card: 'Cartão',
+  },
 };
 
 export const LABELS: Record<Locale, Labels> = { en: ENGLISH_LABELS, 'pt-BR': PORTUGUESE_LABELS };

@@ -1,6 +1,7 @@
-import { and, gt, lte, type SQL } from 'drizzle-orm';
-import type { AnyPgColumn } from 'drizzle-orm/pg-core';
+import { and, gt, lte, sql, type SQL } from 'drizzle-orm';
+import { alias, type AnyPgColumn } from 'drizzle-orm/pg-core';
 import type { Database } from '../../db/database.ts';
+import { users } from '../../db/schema/users.ts';
 import { addLocalDays, getEndOfLocalDate } from '../../utils/local-date.ts';
 import { describeCustomer, type Person } from '../customers/privacy.ts';
 import type { Period } from '../reports/period.ts';
@@ -17,6 +18,9 @@ export interface ExportScope extends Period {
   /** `YYYY-MM-DD HH:mm:ss` in `timezone`, which Excel reads as a date in every language. */
   formatInstant(instant: Date): string;
 }
+
+export const members = alias(users, 'members');
+export const MEMBER_NAME = sql<string | null>`coalesce(${members.displayName}, ${members.email})`;
 
 export function isInstantInPeriod(column: AnyPgColumn, { from, to, timezone }: ExportScope): SQL | undefined {
   return and(

@@ -7,10 +7,11 @@ import { createPeriod, type Period } from '../reports/period.ts';
 import { getAccount } from '../users/service.ts';
 import { createCsvStream } from './csv.ts';
 import { LABELS } from './labels.ts';
+import { exportPurchases } from './purchases.ts';
 import { exportTransactions } from './transactions.ts';
 import { exportVouchers } from './vouchers.ts';
 
-const EXPORTS = { transactions: exportTransactions, vouchers: exportVouchers };
+const EXPORTS = { transactions: exportTransactions, vouchers: exportVouchers, purchases: exportPurchases };
 type ExportName = keyof typeof EXPORTS;
 export const EXPORT_NAMES = Object.keys(EXPORTS) as ExportName[];
 

@@ -6,12 +6,10 @@ import { vouchers } from '../../db/schema/vouchers.ts';
 import { hasExpiredBalance } from '../reports/queries.ts';
 import { BATCH_SIZE, readBatches, type Cell, type CsvTable } from './csv.ts';
 import type { Labels } from './labels.ts';
-import type { ExportScope } from './scope.ts';
+import { MEMBER_NAME, members, type ExportScope } from './scope.ts';
 import {
   formatIdentity,
   getIdentityHeader,
-  MEMBER_NAME,
-  members,
   readVoucherBatches,
   VOUCHER_IDENTITY_FIELDS,
   type VoucherIdentity,

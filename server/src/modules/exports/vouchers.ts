@@ -1,5 +1,4 @@
-import { and, eq, gt, sql, type SQL } from 'drizzle-orm';
-import { alias } from 'drizzle-orm/pg-core';
+import { and, eq, gt, type SQL } from 'drizzle-orm';
 import { campaigns } from '../../db/schema/campaigns.ts';
 import { users } from '../../db/schema/users.ts';
 import { vouchers, type VoucherRow } from '../../db/schema/vouchers.ts';
@@ -7,7 +6,14 @@ import type { Person } from '../customers/privacy.ts';
 import { getEffectiveStatus } from '../redemptions/rules.ts';
 import { BATCH_SIZE, readBatches, type Cell, type CsvTable } from './csv.ts';
 import type { Labels } from './labels.ts';
-import { formatCustomer, isInstantInPeriod, maskVoucherCode, type ExportScope } from './scope.ts';
+import {
+  formatCustomer,
+  isInstantInPeriod,
+  maskVoucherCode,
+  MEMBER_NAME,
+  members,
+  type ExportScope,
+} from './scope.ts';
 
 /** The values that identify a voucher in the vouchers and transactions exports. */
 export interface VoucherIdentity extends Pick<VoucherRow, 'code' | 'isCustomerEmailVisible' | 'purchaseId'> {
@@ -20,9 +26,6 @@ type ExportedVoucher = VoucherIdentity & { memberName: string | null } & Pick<
     VoucherRow,
     'createdAt' | 'status' | 'valueCents' | 'redeemedCents' | 'balanceCents' | 'expiryDate' | 'expiresAt'
   >;
-
-export const members = alias(users, 'members');
-export const MEMBER_NAME = sql<string | null>`coalesce(${members.displayName}, ${members.email})`;
 
 export const VOUCHER_IDENTITY_FIELDS = {
   voucherId: vouchers.id,
