@@ -5,12 +5,12 @@ import { purchases } from '../../db/schema/purchases.ts';
 import { ApiError } from '../../errors.ts';
 import { assertSameRequest, type Idempotency } from '../../utils/idempotency.ts';
 import type { Member } from '../auth/sessions.ts';
+import { lockOpenBusiness } from '../businesses/service.ts';
 import { resolveCustomer } from '../customers/service.ts';
 import { loadVoucherTemplate } from '../vouchers/template.ts';
 import type { PaymentProvider } from './provider.ts';
 import { getPurchase } from './queries.ts';
 import type { NewPurchase, Purchase } from './schemas.ts';
-import { lockOpenBusiness } from './settings.ts';
 import { advancePurchase } from './status.ts';
 
 function requirePaymentProvider({ paymentProvider }: Context): PaymentProvider {

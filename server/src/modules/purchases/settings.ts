@@ -1,28 +1,12 @@
 import { eq } from 'drizzle-orm';
 import type { Context } from '../../context.ts';
-import { getOnlyRow, runInTransaction, type Executor } from '../../db/database.ts';
-import { businesses, type BusinessRow } from '../../db/schema/businesses.ts';
-import { ApiError } from '../../errors.ts';
+import { getOnlyRow, runInTransaction } from '../../db/database.ts';
+import { businesses } from '../../db/schema/businesses.ts';
 import { enqueueJobs } from '../../jobs/queue.ts';
 import type { Member } from '../auth/sessions.ts';
+import { lockOpenBusiness } from '../businesses/service.ts';
 import { serializePixSettings, type PixColumns, type PixSettings } from './pix.ts';
 import type { PaymentOptions } from './schemas.ts';
-
-/** Keeps the business from closing until `transaction` ends. */
-export async function lockOpenBusiness(
-  transaction: Executor,
-  businessId: string,
-  lockStrength: 'share' | 'no key update',
-): Promise<BusinessRow> {
-  const rows = await transaction
-    .select()
-    .from(businesses)
-    .where(eq(businesses.id, businessId))
-    .for(lockStrength);
-  const business = getOnlyRow(rows);
-  if (business.closedAt) throw new ApiError('membership_inactive');
-  return business;
-}
 
 export async function getPixSettings({ database }: Context, businessId: string): Promise<PixSettings> {
   const rows = await database.select().from(businesses).where(eq(businesses.id, businessId));
