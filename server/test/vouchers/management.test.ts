@@ -144,3 +144,31 @@ describe('cancelling', () => {
     expect((await representative.post(`${path}/cancel`)).body.status).toBe('cancelled');
   });
 });
+
+describe('a voucher that has a purchase', () => {
+  async function createPaidVoucher() {
+    const { owner, campaign, customer } = await createScenario();
+    const purchase = await owner.post('/purchases', {
+      amountCents: 5000,
+      method: 'manual',
+      tenderType: 'cash',
+    });
+    const fields = { campaignId: campaign.id, customerUserId: customer.id, purchaseId: purchase.body.id };
+    const { body } = await owner.post('/vouchers', fields);
+    return { owner, path: `/business/vouchers/${body.id}` };
+  }
+
+  test('cannot be cancelled by a representative', async () => {
+    const { owner, path } = await createPaidVoucher();
+    const representative = await createRepresentative(server, owner, ['issue', 'purchases']);
+
+    expect((await representative.post(`${path}/cancel`)).body.details.reason).toBe('voucher_has_purchase');
+    expect((await representative.get(path)).body).toMatchObject({ status: 'active', canCancel: false });
+  });
+
+  test('can be cancelled by the owner', async () => {
+    const { owner, path } = await createPaidVoucher();
+
+    expect((await owner.post(`${path}/cancel`)).body.status).toBe('cancelled');
+  });
+});

@@ -1,4 +1,8 @@
 import { describe, expect, test } from 'vitest';
+import { runInTransaction } from '../../src/db/database.ts';
+import { recordIssues } from '../../src/modules/ledger/issue.ts';
+import { NAME_SCAN_ROW_COUNT } from '../../src/modules/vouchers/search.ts';
+import { loadVoucherTemplate } from '../../src/modules/vouchers/template.ts';
 import {
   createCampaign,
   createOwner,
@@ -164,4 +168,24 @@ test("another business's vouchers are never found", async () => {
   for (const query of ['', 'marina', customer.email, voucher.codeLastFour]) {
     expect(await searchVoucherIds(otherOwner, { query, campaignId: campaign.id })).toEqual([]);
   }
+});
+
+// Last, because a later runTask would also send this test's queued e-mails.
+test('a name search finds a voucher older than the scanned ones', async () => {
+  const { owner, campaign, customer, expectedId } = await createSearchScenario({ displayName: 'Téo Braga' });
+  const recipients = Array(NAME_SCAN_ROW_COUNT).fill({
+    customerUserId: customer.id,
+    isCustomerEmailVisible: true,
+  });
+  await runInTransaction(server.database, async (transaction) => {
+    const template = await loadVoucherTemplate(
+      transaction,
+      owner.businessId,
+      { campaignId: campaign.id },
+      server.clock.getTime(),
+    );
+    await recordIssues(transaction, template, owner.id, recipients);
+  });
+
+  expect(await searchVoucherIds(owner, { query: 'braga' })).toEqual([expectedId]);
 });

@@ -5,6 +5,7 @@ import { campaigns, type CampaignRow } from '../../db/schema/campaigns.ts';
 import { ApiError, requireRecord } from '../../errors.ts';
 import { getLocalDate } from '../../utils/local-date.ts';
 import type { Member } from '../auth/sessions.ts';
+import { lockOpenBusiness } from '../businesses/service.ts';
 import { convertToRuleColumns } from '../vouchers/usage-rules.ts';
 import { getCampaign } from './queries.ts';
 import { assertConsistentDates, assertStatusTransition } from './rules.ts';
@@ -25,24 +26,23 @@ export async function createCampaign(
   { rules = {}, ...fields }: NewCampaign,
 ): Promise<Campaign> {
   const now = context.clock.getTime();
-  const values = {
-    terms: '',
-    presentationAllowed: true,
-    validityDays: null,
-    startsAt: getLocalDate(now, member.timezone),
-    endsAt: null,
-    status: 'draft' as const,
-    ...fields,
-    ...convertToRuleColumns(rules, member.timezone),
-    businessId: member.businessId,
-    createdAt: now,
-  };
-  assertConsistentDates(values);
-  const { id } = await context.database
-    .insert(campaigns)
-    .values(values)
-    .returning({ id: campaigns.id })
-    .then(getOnlyRow);
+  const { id } = await runInTransaction(context.database, async (transaction) => {
+    const { timezone } = await lockOpenBusiness(transaction, member.businessId, 'share');
+    const values = {
+      terms: '',
+      presentationAllowed: true,
+      validityDays: null,
+      startsAt: getLocalDate(now, timezone),
+      endsAt: null,
+      status: 'draft' as const,
+      ...fields,
+      ...convertToRuleColumns(rules, timezone),
+      businessId: member.businessId,
+      createdAt: now,
+    };
+    assertConsistentDates(values);
+    return getOnlyRow(await transaction.insert(campaigns).values(values).returning({ id: campaigns.id }));
+  });
   return getCampaign(context, member, id);
 }
 
@@ -54,8 +54,9 @@ export async function updateCampaign(
   { rules, ...fields }: CampaignUpdate,
 ): Promise<Campaign> {
   await runInTransaction(context.database, async (transaction) => {
+    const { timezone } = await lockOpenBusiness(transaction, member.businessId, 'share');
     const campaign = await lockCampaign(transaction, member, campaignId);
-    const values = { ...campaign, ...fields, ...(rules && convertToRuleColumns(rules, member.timezone)) };
+    const values = { ...campaign, ...fields, ...(rules && convertToRuleColumns(rules, timezone)) };
     assertStatusTransition(campaign.status, values.status);
     assertConsistentDates(values);
     await transaction.update(campaigns).set(values).where(eq(campaigns.id, campaignId));
