@@ -6,6 +6,7 @@ import { ApiError } from './errors.ts';
 import { registerAccessControl } from './plugins/access.ts';
 import { registerConnectionDraining } from './plugins/connection-draining.ts';
 import { handleClientError, handleError } from './plugins/errors.ts';
+import { registerMetrics } from './plugins/metrics.ts';
 import { registerOpenApi } from './plugins/openapi.ts';
 import { registerRequestLog } from './plugins/request-log.ts';
 import { ROUTE_PLUGINS } from './routes.ts';
@@ -53,6 +54,7 @@ export async function buildApp(context: Context): Promise<FastifyInstance> {
   });
   registerConnectionDraining(app);
   registerRequestLog(app);
+  if (context.config.METRICS_PORT !== undefined) await registerMetrics(app);
   registerAccessControl(app);
   await registerOpenApi(app);
   for (const routePlugin of ROUTE_PLUGINS) await app.register(routePlugin);

@@ -13,6 +13,8 @@ const secureUrlSchema = z
     'must be https unless the host is loopback',
   );
 
+const portSchema = z.coerce.number().int().min(0).max(65_535);
+
 const proxyRangeSchema = z
   .union([z.cidrv4(), z.cidrv6()], 'must be a CIDR range')
   .refine((range) => !range.endsWith('/0'), 'must not trust every address');
@@ -22,8 +24,9 @@ const databaseEnvironmentSchema = z.object({ DATABASE_URL: z.url({ protocol: /^p
 const environmentSchema = databaseEnvironmentSchema
   .extend({
     HOST: z.string().default('127.0.0.1'),
-    PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
-    METRICS_PORT: z.coerce.number().int().min(1).max(65_535).optional(),
+    PORT: portSchema.default(3000),
+    METRICS_HOST: z.string().default('127.0.0.1'),
+    METRICS_PORT: portSchema.optional(),
     LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
     PUBLIC_URL: secureUrlSchema,
     AUTH_SECRET: z.string().min(32),

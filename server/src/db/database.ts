@@ -16,21 +16,26 @@ const CONNECTION_TIMEOUT_MS = 2_000;
 const STATEMENT_TIMEOUT_MS = 4_000;
 const KEEP_ALIVE_DELAY_MS = 10_000;
 
-export function createDatabase(
-  databaseUrl: string,
-  logger: Logger,
-  poolOptions: pg.PoolConfig = {},
-): Database {
-  const statementTimeoutMs = Number(poolOptions.statement_timeout ?? STATEMENT_TIMEOUT_MS);
-  const pool = new pg.Pool({
-    connectionString: databaseUrl,
-    max: POOL_SIZE,
-    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+function deriveTimeouts(statementTimeoutMs: number) {
+  return {
     statement_timeout: statementTimeoutMs,
     // Client-side, for a hung connection on which PostgreSQL's own timeout error never arrives.
     query_timeout: statementTimeoutMs * 1.25,
     // Releases the locks of an instance that hangs or loses its network inside a transaction.
     idle_in_transaction_session_timeout: statementTimeoutMs * 2,
+  } satisfies pg.PoolConfig;
+}
+
+export function createDatabase(
+  databaseUrl: string,
+  logger: Logger,
+  poolOptions: pg.PoolConfig = {},
+): Database {
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    max: POOL_SIZE,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    ...deriveTimeouts(Number(poolOptions.statement_timeout ?? STATEMENT_TIMEOUT_MS)),
     keepAlive: true,
     keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
     ...poolOptions,
@@ -41,6 +46,14 @@ export function createDatabase(
     client.on('error', (error) => logger.warn({ err: error }, 'Database connection lost'));
   });
   return drizzle({ client: pool, casing: 'snake_case' });
+}
+
+/** pg takes a `query_timeout` with each query, but Drizzle has no option that passes one. */
+function overrideQueryTimeout(client: pg.PoolClient, statementTimeoutMs: number): pg.PoolClient {
+  const { query_timeout } = deriveTimeouts(statementTimeoutMs);
+  const query = (config: pg.QueryConfig, values: unknown[]) =>
+    client.query({ ...config, query_timeout } as pg.QueryConfig, values);
+  return { query } as pg.PoolClient;
 }
 
 async function rollBackTransaction(client: pg.PoolClient): Promise<boolean> {
@@ -55,18 +68,26 @@ async function rollBackTransaction(client: pg.PoolClient): Promise<boolean> {
 /**
  * Replaces `database.transaction`, which leaks its pool slot when BEGIN fails, and which waits for
  * ROLLBACK on a hung connection and then returns that connection to the pool.
+ * `statementTimeoutMs` replaces the pool's timeout, for the rare request that needs longer.
  */
 export async function runInTransaction<Result>(
   database: Database,
   operation: (transaction: Executor) => Promise<Result>,
+  { statementTimeoutMs }: { statementTimeoutMs?: number } = {},
 ): Promise<Result> {
   const client = await database.$client.connect().catch((cause: unknown) => {
     throw new ApiError('service_unavailable', { cause });
   });
-  const transaction = drizzle({ client, casing: 'snake_case' });
+  const transaction = drizzle({
+    client: statementTimeoutMs ? overrideQueryTimeout(client, statementTimeoutMs) : client,
+    casing: 'snake_case',
+  });
   let isClientReusable = true;
   try {
     await transaction.execute(sql`begin`);
+    if (statementTimeoutMs) {
+      await transaction.execute(sql`select set_config('statement_timeout', ${statementTimeoutMs}, true)`);
+    }
     const result = await operation(transaction);
     await transaction.execute(sql`commit`);
     return result;

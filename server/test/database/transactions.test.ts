@@ -1,12 +1,12 @@
 import { eq } from 'drizzle-orm';
-import { expect, test } from 'vitest';
-import { runInTransaction } from '../../src/db/database.ts';
+import { expect, onTestFinished, test } from 'vitest';
+import { createDatabase, runInTransaction } from '../../src/db/database.ts';
 import { isTransientDatabaseError } from '../../src/db/errors.ts';
 import { users } from '../../src/db/schema/users.ts';
 import { createEmail } from '../support/scenarios.ts';
 import { startTestServer } from '../support/server.ts';
 
-const { database, clock } = await startTestServer();
+const { config, database, clock, logger } = await startTestServer();
 
 test('an error rolls the transaction back and reaches the caller', async () => {
   const email = createEmail();
@@ -42,4 +42,20 @@ test('a faulty statement is not a transient error', async () => {
   const error = await database.execute('select 1 / 0').catch((cause) => cause);
 
   expect(isTransientDatabaseError(error)).toBe(false);
+});
+
+test("statementTimeoutMs lets a transaction outlast the pool's timeouts", async () => {
+  const shortTimeoutDatabase = createDatabase(config.DATABASE_URL, logger, {
+    connectionTimeoutMillis: 0,
+    statement_timeout: 1000,
+  });
+  onTestFinished(() => shortTimeoutDatabase.$client.end());
+
+  const result = await runInTransaction(
+    shortTimeoutDatabase,
+    (transaction) => transaction.execute('select pg_sleep(1.5)'),
+    { statementTimeoutMs: 60_000 },
+  );
+
+  expect(result.rowCount).toBe(1);
 });

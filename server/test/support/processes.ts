@@ -69,8 +69,9 @@ export async function startDeployment() {
   const server = await startTestServer({ clock: { getTime: () => new Date(), setTime: () => {} } });
   const smtp = await startSmtpServer();
   const instances = [];
+  const killInstances = () => Promise.all(instances.map((instance) => instance.stop('SIGKILL')));
   afterAll(async () => {
-    await Promise.all(instances.map((instance) => instance.stop('SIGKILL')));
+    await killInstances();
     await smtp.close();
   });
 
@@ -104,5 +105,5 @@ export async function startDeployment() {
 
   const createScenario = (voucherFields) =>
     createVoucherScenario(server, voucherFields, { timezone: getNoonTimezone() });
-  return { server, smtp, startInstance, createScenario };
+  return { server, smtp, startInstance, killInstances, createScenario };
 }
