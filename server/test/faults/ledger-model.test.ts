@@ -43,7 +43,12 @@ const STEPS = {
     const { owner, campaign, customer } = state;
     const expiresAtMs = lifetimeSeconds && getNowMs() + lifetimeSeconds * 1000;
     const purchase = getSuccessBody(
-      await owner.post('/purchases', { amountCents: valueCents, method: 'manual', tenderType: 'cash', isConfirmed: true }),
+      await owner.post('/purchases', {
+        amountCents: valueCents,
+        method: 'manual',
+        tenderType: 'cash',
+        isConfirmed: true,
+      }),
     );
     const { id } = getSuccessBody(
       await owner.post('/vouchers', {
@@ -68,7 +73,8 @@ const STEPS = {
     const token = pickItem(state.tokens, index);
     if (token) await sendDebit(state, token.voucher, token, amountCents);
   },
-  redeemCode: (state, { index, amountCents }) => sendDebit(state, pickItem(state.vouchers, index), undefined, amountCents),
+  redeemCode: (state, { index, amountCents }) =>
+    sendDebit(state, pickItem(state.vouchers, index), undefined, amountCents),
   async replayDebit(state, { index }) {
     const debit = pickItem(state.debits, index);
     if (!debit) return;
@@ -77,7 +83,9 @@ const STEPS = {
   async reverse(state, { index }) {
     const debit = pickItem(state.debits, index);
     if (!debit) return;
-    const response = await state.owner.post(`/business/transactions/${debit.id}/reverse`, { reason: 'other' });
+    const response = await state.owner.post(`/business/transactions/${debit.id}/reverse`, {
+      reason: 'other',
+    });
     checkOutcome(response, model.reverseModelDebit(debit, getNowMs()));
   },
   async toggle(state, { index, presentationAllowed }) {

@@ -1,7 +1,12 @@
 import { MAX as MAX_UUID } from 'uuid';
 import { expect, test } from 'vitest';
 import { ERROR_CODES } from '../../src/errors.ts';
-import { createEmail, createRepresentative, createVoucherScenario, getSuccessBody } from '../support/scenarios.ts';
+import {
+  createEmail,
+  createRepresentative,
+  createVoucherScenario,
+  getSuccessBody,
+} from '../support/scenarios.ts';
 import { startTestServer } from '../support/server.ts';
 import { describeRequest, OPERATIONS } from './openapi-requests.ts';
 
@@ -37,7 +42,9 @@ async function createFixture({ path }) {
     vouchers: () => voucher.id,
     transactions: async () => getSuccessBody(await redeem(100)).transaction.id,
     purchases: async () =>
-      getSuccessBody(await owner.post('/purchases', { amountCents: 100, method: 'manual', tenderType: 'pix' })).id,
+      getSuccessBody(
+        await owner.post('/purchases', { amountCents: 100, method: 'manual', tenderType: 'pix' }),
+      ).id,
   }[/(\w+)\/{id}/.exec(path)?.[1]];
   const { membershipId } = await createRepresentative(server, owner, ['validate']);
 
@@ -67,7 +74,9 @@ function encodeText(text) {
 
 function sendRequest(client, operation, { path = {}, query = {}, header = {}, body }) {
   const pathText = operation.path.replace(/{(\w+)}/g, (_match, name) => encodeText(path[name]));
-  const queryText = Object.entries(query).map(([name, value]) => `${name}=${encodeText(value)}`).join('&');
+  const queryText = Object.entries(query)
+    .map(([name, value]) => `${name}=${encodeText(value)}`)
+    .join('&');
   const isCsv = operation.requestBody?.content['text/csv'];
   const payload = isCsv ? createEmail() : JSON.stringify(body);
   const headers = { ...header, ...(payload && { 'content-type': isCsv ? 'text/csv' : 'application/json' }) };
@@ -82,7 +91,9 @@ function listMalformedValues({ location, type }) {
 function expectWellFormedResponse({ status, body }, description) {
   expect.soft(status, description).toBeLessThan(500);
   if (status < 400) return;
-  expect.soft(body, description).toMatchObject({ code: expect.toBeOneOf(ERROR_CODES), message: expect.any(String) });
+  expect
+    .soft(body, description)
+    .toMatchObject({ code: expect.toBeOneOf(ERROR_CODES), message: expect.any(String) });
 }
 
 function listTestCases(isApplicable) {
@@ -103,7 +114,9 @@ test.each(listTestCases(({ parameters, requestBody }) => parameters || requestBo
     }
 
     // If this fails, add the new field to createFixture: the requests above all stopped at validation.
-    expect((await sendRequest(owner, operation, validRequest)).body).not.toMatchObject({ code: 'invalid_request' });
+    expect((await sendRequest(owner, operation, validRequest)).body).not.toMatchObject({
+      code: 'invalid_request',
+    });
   },
 );
 
@@ -113,8 +126,12 @@ test.each(listTestCases(({ requestBody }) => requestBody?.content['application/j
     const { owner, examples } = await createFixture(operation);
     const { locations } = describeRequest(operation, examples);
 
-    for (const { location, type, replace } of locations.filter((target) => target.location.startsWith('.body'))) {
-      const wrongTypes = Object.keys(VALUES_BY_TYPE).filter((otherType) => otherType !== type || type === 'object');
+    for (const { location, type, replace } of locations.filter((target) =>
+      target.location.startsWith('.body'),
+    )) {
+      const wrongTypes = Object.keys(VALUES_BY_TYPE).filter(
+        (otherType) => otherType !== type || type === 'object',
+      );
       for (const wrongType of wrongTypes) {
         const response = await sendRequest(owner, operation, replace(VALUES_BY_TYPE[wrongType]));
         expect.soft(response.body.code, `${location} as ${wrongType}`).toBe('invalid_request');
@@ -125,7 +142,12 @@ test.each(listTestCases(({ requestBody }) => requestBody?.content['application/j
 
 test('every route that takes a body answers unreadable and oversized ones with a 4xx', async () => {
   const { owner, examples } = await createFixture({ path: '' });
-  const payloads = ['{"truncated', Buffer.from([0xff, 0xfe, 0]), '['.repeat(30_000), 'a'.repeat(2 * 1024 * 1024 + 1)];
+  const payloads = [
+    '{"truncated',
+    Buffer.from([0xff, 0xfe, 0]),
+    '['.repeat(30_000),
+    'a'.repeat(2 * 1024 * 1024 + 1),
+  ];
 
   for (const { method, path } of OPERATIONS.filter((operation) => operation.method !== 'GET')) {
     const url = path.replace(/{\w+}/, examples.values.campaignId);

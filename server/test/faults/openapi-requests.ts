@@ -3,7 +3,11 @@ import { readFileSync } from 'node:fs';
 const document = JSON.parse(readFileSync(new URL('../../openapi.json', import.meta.url), 'utf8'));
 
 export const OPERATIONS = Object.entries(document.paths).flatMap(([path, operationsByMethod]) =>
-  Object.entries(operationsByMethod).map(([method, operation]) => ({ ...operation, method: method.toUpperCase(), path })),
+  Object.entries(operationsByMethod).map(([method, operation]) => ({
+    ...operation,
+    method: method.toUpperCase(),
+    path,
+  })),
 );
 
 /** Follows a reference, and takes the non-null branch of a nullable schema. */
@@ -24,7 +28,9 @@ function createValidValue(schema, name, examples) {
   const includedFields = Object.entries(properties).filter(
     ([fieldName]) => required.includes(fieldName) || examples.optionalFields.includes(fieldName),
   );
-  return Object.fromEntries(includedFields.map(([fieldName, field]) => [fieldName, createValidValue(field, fieldName, examples)]));
+  return Object.fromEntries(
+    includedFields.map(([fieldName, field]) => [fieldName, createValidValue(field, fieldName, examples)]),
+  );
 }
 
 /** Yields `{location, type, replace}` for the value and each nested one. `replace` returns the changed root. */

@@ -10,7 +10,9 @@ const server = await startTestServer();
 
 test('a sheet in any delimiter, line ending and money notation is read to the cent', () => {
   const sheetArbitrary = fc.record({
-    rows: fc.array(fc.tuple(fc.string({ unit: 'grapheme' }), fc.integer({ min: 1, max: MAX_AMOUNT_CENTS })), { minLength: 1 }),
+    rows: fc.array(fc.tuple(fc.string({ unit: 'grapheme' }), fc.integer({ min: 1, max: MAX_AMOUNT_CENTS })), {
+      minLength: 1,
+    }),
     delimiter: fc.constantFrom(',', ';', '\t'),
     record_delimiter: fc.constantFrom('\n', '\r\n'),
     bom: fc.boolean(),
@@ -21,7 +23,11 @@ test('a sheet in any delimiter, line ending and money notation is read to the ce
   fc.assert(
     fc.property(sheetArbitrary, ({ rows, locale, style, ...csvOptions }) => {
       const format = new Intl.NumberFormat(locale, { style, currency: 'BRL', minimumFractionDigits: 2 });
-      const records = rows.map(([name, cents], index) => [name, `user${index}@example.com`, format.format(cents / 100)]);
+      const records = rows.map(([name, cents], index) => [
+        name,
+        `user${index}@example.com`,
+        format.format(cents / 100),
+      ]);
       const file = Buffer.from(stringify([['Nome', 'E-mail', 'Valor'], ...records], csvOptions));
 
       const { recipients, problems } = parseRecipientList(file);
@@ -50,7 +56,9 @@ test('an import of a corrupted file issues what its preview showed, or is refuse
       expect(preview.status).toBe(200);
       const { errors, totalCents } = preview.body;
       expect(result).toMatchObject(
-        errors.length > 0 ? { status: 400, body: { code: 'invalid_request', errors } } : { status: 201, body: { totalCents } },
+        errors.length > 0
+          ? { status: 400, body: { code: 'invalid_request', errors } }
+          : { status: 201, body: { totalCents } },
       );
     }),
     { seed: 1, numRuns: 60 },

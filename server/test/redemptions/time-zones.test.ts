@@ -59,3 +59,17 @@ test.each([
 ])('in %s the day %s ends at %s', (timezone, localDate, expectedInstant) => {
   expect(getEndOfLocalDate(localDate, timezone).toISOString()).toBe(expectedInstant);
 });
+
+test('a voucher that an instance with a faster clock marked expired takes no reversal', async () => {
+  const { owner, redeem } = await createVoucherScenario(server, {
+    rules: { expiresAt: '2027-03-10T15:00:01Z' },
+  });
+  const { transaction } = (await redeem(100)).body;
+  server.clock.advanceSeconds(2);
+  await server.runTask('run_nightly_maintenance');
+  server.clock.advanceSeconds(-2);
+
+  const response = await owner.post(`/business/transactions/${transaction.id}/reverse`, { reason: 'other' });
+
+  expectError(response, 422, 'voucher_expired');
+});

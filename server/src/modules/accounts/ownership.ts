@@ -90,37 +90,45 @@ export async function transferOwnership(
   });
 }
 
+/** Tens of thousands of vouchers take longer than a request's statement timeout. */
+const CLOSING_STATEMENT_TIMEOUT_MS = 60_000;
+
 /** Final. The name and the ledger stay, for the customers' history. Returns the former owner's account. */
 export async function closeBusiness({ database, clock }: Context, owner: Member): Promise<Account> {
   const { businessId } = owner;
 
-  return runInTransaction(database, async (transaction) => {
-    await lockOwnedBusiness(transaction, owner);
-    const pendingPurchaseCount = await countPendingPurchases(transaction, businessId);
-    if (pendingPurchaseCount > 0) {
-      throw new ApiError('invalid_state', {
-        message: `Closing needs pendingPurchaseCount 0; it is ${pendingPurchaseCount}.`,
-        reason: 'purchases_pending',
-      });
-    }
+  return runInTransaction(
+    database,
+    async (transaction) => {
+      await lockOwnedBusiness(transaction, owner);
+      const pendingPurchaseCount = await countPendingPurchases(transaction, businessId);
+      if (pendingPurchaseCount > 0) {
+        throw new ApiError('invalid_state', {
+          message: `Closing needs pendingPurchaseCount 0; it is ${pendingPurchaseCount}.`,
+          reason: 'purchases_pending',
+        });
+      }
 
-    // Tens of thousands of vouchers take longer than a request's statement timeout.
-    await transaction.execute(sql`set local statement_timeout = '60s'`);
-    const now = clock.getTime();
-    await transaction
-      .update(businesses)
-      .set({ closedAt: now, taxId: null, pixKey: null, pixCity: null })
-      .where(eq(businesses.id, businessId));
-    await transaction.update(campaigns).set({ status: 'closed' }).where(eq(campaigns.businessId, businessId));
-    await recordCancellations(transaction, eq(vouchers.businessId, businessId), {
-      reason: 'business_closed',
-      actorUserId: owner.userId,
-      now,
-    });
-    await transaction
-      .update(memberships)
-      .set({ status: 'revoked' })
-      .where(eq(memberships.businessId, businessId));
-    return getAccount(transaction, owner.userId);
-  });
+      const now = clock.getTime();
+      await transaction
+        .update(businesses)
+        .set({ closedAt: now, taxId: null, pixKey: null, pixCity: null })
+        .where(eq(businesses.id, businessId));
+      await transaction
+        .update(campaigns)
+        .set({ status: 'closed' })
+        .where(eq(campaigns.businessId, businessId));
+      await recordCancellations(transaction, eq(vouchers.businessId, businessId), {
+        reason: 'business_closed',
+        actorUserId: owner.userId,
+        now,
+      });
+      await transaction
+        .update(memberships)
+        .set({ status: 'revoked' })
+        .where(eq(memberships.businessId, businessId));
+      return getAccount(transaction, owner.userId);
+    },
+    { statementTimeoutMs: CLOSING_STATEMENT_TIMEOUT_MS },
+  );
 }

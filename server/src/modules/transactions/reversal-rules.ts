@@ -56,6 +56,8 @@ export function findReversalRefusal(
     };
   }
   if (voucher.status === 'cancelled') return { code: 'voucher_cancelled' };
-  if (voucher.expiresAt !== null && now > voucher.expiresAt) return { code: 'voucher_expired' };
+  // The status can come first when another instance's clock is ahead.
+  const isExpired = voucher.status === 'expired' || (voucher.expiresAt !== null && now > voucher.expiresAt);
+  if (isExpired) return { code: 'voucher_expired' };
   return null;
 }
