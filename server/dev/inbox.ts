@@ -1,6 +1,8 @@
 import type { FastifyInstance } from 'fastify';
 import Handlebars from 'handlebars';
 import { ApiError } from '../src/errors.ts';
+import { openSession } from '../src/modules/auth/service.ts';
+import { emailSchema } from '../src/utils/schemas.ts';
 import type { MemoryMailer } from './memory-mailer.ts';
 
 const LOOPBACK_ADDRESSES = ['127.0.0.1', '::1', '::ffff:127.0.0.1'];
@@ -23,6 +25,10 @@ export async function registerInbox(app: FastifyInstance, mailer: MemoryMailer):
     });
     inbox.get('/dev/inbox', options, (_request, reply) =>
       reply.type('text/html').send(renderInbox({ messages: mailer.messages.slice(-100).reverse() })),
+    );
+    // Signs in without a code, so that end-to-end tests stay clear of the limit on code requests.
+    inbox.post('/dev/sessions', options, (request) =>
+      openSession(app.context, { email: emailSchema.parse(request.body) }),
     );
     inbox.get('/dev/inbox.json', options, () => mailer.messages.toReversed());
   });

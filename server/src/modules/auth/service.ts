@@ -8,8 +8,10 @@ import { createSession } from './sessions.ts';
 import { consumeSignInCode } from './sign-in-codes.ts';
 
 /** Creates the account at the first sign-in, unless a voucher or an invitation already did. */
-export async function signIn(context: Context, { email, code, locale }: Verification): Promise<SignInResult> {
-  await consumeSignInCode(context, email, code);
+export async function openSession(
+  context: Context,
+  { email, locale }: Omit<Verification, 'code'>,
+): Promise<SignInResult> {
   const now = context.clock.getTime();
 
   return runInTransaction(context.database, async (transaction) => {
@@ -28,4 +30,9 @@ export async function signIn(context: Context, { email, code, locale }: Verifica
     const token = await createSession(transaction, user.id, now);
     return { token, ...(await getAccount(transaction, user.id)) };
   });
+}
+
+export async function signIn(context: Context, verification: Verification): Promise<SignInResult> {
+  await consumeSignInCode(context, verification.email, verification.code);
+  return openSession(context, verification);
 }

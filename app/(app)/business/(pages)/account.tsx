@@ -1,0 +1,3 @@
+export default function EmptyScreen(): null {
+  return null;
+}

@@ -1,0 +1,15 @@
+import { observe } from '@legendapp/state';
+import type { Runtime } from '@/contexts/RuntimeContext';
+import type { Services } from '@/services/types';
+import { createStore } from '@/store/createStore';
+import { createTranslator } from '@/translation';
+
+export function createRuntime(services: Services): Runtime {
+  const store = createStore(services);
+  const getLocale = () => store.session$.account.get()?.user.locale ?? services.deviceLocale;
+  const i18n = createTranslator(getLocale());
+  observe(getLocale, ({ value: locale }) => {
+    if (locale !== i18n.language) void i18n.changeLanguage(locale);
+  });
+  return { services, store, i18n };
+}

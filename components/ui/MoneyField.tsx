@@ -1,0 +1,37 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormatters } from '@/hooks/useFormatters';
+import { interpretMoneyEdit } from '@/utils/money';
+import { TextField, type TextFieldProps } from './TextField';
+
+interface MoneyFieldProps extends Omit<TextFieldProps, 'value' | 'onChange'> {
+  /** In cents; null when empty. */
+  value: number | null;
+  onChange(cents: number | null): void;
+}
+
+/** Digits fill from the right, and pasted text is parsed as an amount. */
+export function MoneyField({ value, onChange, errorMessage, ...fieldProps }: MoneyFieldProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormatters();
+  const [editErrorMessage, setEditErrorMessage] = useState<string>();
+  const text = value === null ? '' : formatMoney(value);
+
+  function handleChange(nextText: string): void {
+    const edit = interpretMoneyEdit(text, nextText);
+    setEditErrorMessage('error' in edit ? t(`errors.errorReasons.${edit.error}`) : undefined);
+    if ('cents' in edit) onChange(edit.cents || null);
+  }
+
+  return (
+    <TextField
+      inputMode="numeric"
+      placeholder={formatMoney(0)}
+      selectTextOnFocus
+      {...fieldProps}
+      value={text}
+      onChange={handleChange}
+      errorMessage={editErrorMessage ?? errorMessage}
+    />
+  );
+}

@@ -1,0 +1,92 @@
+import { LegendList } from '@legendapp/list/react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, View } from 'react-native';
+import { SCREEN_PADDING } from '@/constants/tokens';
+import { useColors } from '@/hooks/useColors';
+import type { Page, PagedQuery } from '@/hooks/usePagedList';
+import { useRefreshControl } from '@/hooks/useRefreshControl';
+import { Button } from './Button';
+import { RowGroupItem } from './Card';
+import { ErrorState } from './ErrorState';
+import { Skeleton, SkeletonRows } from './Skeleton';
+import { StaleDataBanner } from './StaleDataBanner';
+
+interface PagedListProps<Item> {
+  query: Pick<PagedQuery<Page<Item>>, 'data' | 'error' | 'updatedAt' | 'refresh' | 'loadNextPage'>;
+  renderItem(item: Item): ReactElement;
+  /** `rows` share one card; `cards` stand apart. */
+  layout?: 'rows' | 'cards';
+  /** Scrolls with the list. */
+  header?: ReactNode;
+  emptyState: ReactElement;
+  skeleton?: ReactNode;
+}
+
+const ESTIMATED_ITEM_HEIGHTS = { rows: 64, cards: 180 };
+
+/** A virtualized list with all its states, pull to refresh and further pages. Goes in a `ListScreen`. */
+export function PagedList<Item extends { id: string }>({
+  query,
+  renderItem,
+  layout = 'rows',
+  header,
+  emptyState,
+  skeleton = <SkeletonRows />,
+}: PagedListProps<Item>): ReactElement {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const refreshControl = useRefreshControl(query.refresh);
+  const items = query.data?.items ?? [];
+
+  function renderEmptyContent(): ReactElement {
+    if (query.data) return emptyState;
+    return query.error === undefined ? (
+      <Skeleton>{skeleton}</Skeleton>
+    ) : (
+      <ErrorState error={query.error} onRetry={query.refresh} />
+    );
+  }
+
+  function renderFooter(): ReactElement | null {
+    if (!query.data?.nextCursor) return null;
+    if (query.error !== undefined)
+      return <Button variant="text" label={t('common.retry')} onPress={query.loadNextPage} />;
+    return <ActivityIndicator aria-label={t('common.loading')} className="py-5" color={colors.textMuted} />;
+  }
+
+  return (
+    <LegendList
+      data={items}
+      // Rows round their corners by position, so each depends on the whole list.
+      extraData={items}
+      keyExtractor={(item) => item.id}
+      estimatedItemSize={ESTIMATED_ITEM_HEIGHTS[layout]}
+      recycleItems={false}
+      renderItem={({ item, index }) =>
+        layout === 'cards' ? (
+          <View className="pb-3.5">{renderItem(item)}</View>
+        ) : (
+          <RowGroupItem isFirst={index === 0} isLast={index === items.length - 1}>
+            {renderItem(item)}
+          </RowGroupItem>
+        )
+      }
+      ListHeaderComponent={
+        <View className="gap-3.5 pb-3.5">
+          <StaleDataBanner query={query} />
+          {header}
+        </View>
+      }
+      ListEmptyComponent={renderEmptyContent()}
+      ListFooterComponent={renderFooter()}
+      onEndReached={query.loadNextPage}
+      onEndReachedThreshold={1}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      style={{ flex: 1 }}
+      contentContainerStyle={{ paddingLeft: SCREEN_PADDING, paddingRight: SCREEN_PADDING, paddingBottom: 40 }}
+      {...refreshControl}
+    />
+  );
+}

@@ -1,0 +1,29 @@
+import type { ReactElement, ReactNode } from 'react';
+import type { Query } from '@/hooks/useQuery';
+import { ErrorState } from './ErrorState';
+import { Skeleton } from './Skeleton';
+import { StaleDataBanner } from './StaleDataBanner';
+
+interface QueryContentProps<Data> {
+  query: Pick<Query<Data>, 'data' | 'error' | 'updatedAt' | 'refresh'>;
+  /** `SkeletonBlock`s in the shape of the content. */
+  skeleton: ReactNode;
+  children(data: Data): ReactNode;
+}
+
+/** The loading, error, offline and filled states of one query. */
+export function QueryContent<Data>({ query, skeleton, children }: QueryContentProps<Data>): ReactElement {
+  if (query.data !== undefined) {
+    return (
+      <>
+        <StaleDataBanner query={query} />
+        {children(query.data)}
+      </>
+    );
+  }
+  return query.error === undefined ? (
+    <Skeleton>{skeleton}</Skeleton>
+  ) : (
+    <ErrorState error={query.error} onRetry={query.refresh} />
+  );
+}

@@ -1,0 +1,80 @@
+import { useEffect, type ReactElement } from 'react';
+import { View } from 'react-native';
+import Animated, { ZoomIn } from 'react-native-reanimated';
+import { useServices } from '@/contexts/RuntimeContext';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+
+const OUTCOMES = {
+  success: {
+    outerClass: 'bg-success-tint',
+    innerClass: 'bg-success',
+    icon: 'checkmark',
+    iconColor: 'background',
+  },
+  failure: { outerClass: 'bg-danger-tint', innerClass: 'bg-danger', icon: 'close', iconColor: 'background' },
+  pending: {
+    outerClass: 'bg-primary-tint',
+    innerClass: 'bg-primary',
+    icon: 'time-outline',
+    iconColor: 'onPrimary',
+  },
+} as const;
+
+interface ResultSummaryProps {
+  outcome: keyof typeof OUTCOMES;
+  icon?: IconName;
+  title: string;
+  amountText?: string;
+  /** For a failure: what happened to the money, and what to do next. */
+  message?: string;
+}
+
+/** The top of a result screen. It also announces the result and gives haptic feedback. */
+export function ResultSummary({
+  outcome,
+  icon,
+  title,
+  amountText,
+  message,
+}: ResultSummaryProps): ReactElement {
+  const { haptics } = useServices();
+  const appearance = OUTCOMES[outcome];
+  useAnnouncement([title, amountText, message].filter(Boolean).join('. '));
+  useEffect(() => {
+    if (outcome === 'success') haptics.signalSuccess();
+    if (outcome === 'failure') haptics.signalError();
+  }, [haptics, outcome]);
+
+  return (
+    <View className="items-center gap-1 pt-6">
+      <View className={`mb-3 size-[120px] items-center justify-center rounded-full ${appearance.outerClass}`}>
+        <Animated.View key={outcome} entering={ZoomIn.duration(250)}>
+          <View className={`size-20 items-center justify-center rounded-full ${appearance.innerClass}`}>
+            <Icon name={icon ?? appearance.icon} size={44} color={appearance.iconColor} />
+          </View>
+        </Animated.View>
+      </View>
+      <AppText
+        role="heading"
+        size={amountText ? 'base' : 'xl'}
+        weight="semibold"
+        color={amountText ? 'textMuted' : 'text'}
+        className="text-center"
+      >
+        {title}
+      </AppText>
+      {amountText ? (
+        <AppText size="3xl" weight="bold" numberOfLines={1} adjustsFontSizeToFit>
+          {amountText}
+        </AppText>
+      ) : null}
+      {message ? (
+        <AppText size="sm" color="textMuted" className="mt-1 max-w-full text-center">
+          {message}
+        </AppText>
+      ) : null}
+    </View>
+  );
+}

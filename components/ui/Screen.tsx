@@ -1,0 +1,118 @@
+import { BottomTabBarHeightContext } from 'expo-router/js-tabs';
+import { use, useState, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
+import { RefreshControl, ScrollView, View } from 'react-native';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SCREEN_PADDING } from '@/constants/tokens';
+import { useRefreshControl } from '@/hooks/useRefreshControl';
+
+interface ScreenProps {
+  header?: ReactNode;
+  /** Buttons pinned to the bottom. */
+  footer?: ReactNode;
+}
+
+const MIN_TOP_INSET = 12;
+const FOOTER_PADDING = 16;
+const CONTENT_STYLE = {
+  flexGrow: 1,
+  gap: 16,
+  paddingHorizontal: SCREEN_PADDING,
+  paddingTop: 4,
+  paddingBottom: 32,
+};
+
+/** Zero in a tab, where the tab bar already covers the home indicator. */
+function useBottomInset(): number {
+  const { bottom } = useSafeAreaInsets();
+  return use(BottomTabBarHeightContext) === undefined ? bottom : 0;
+}
+
+function Footer({ children }: PropsWithChildren): ReactElement {
+  return (
+    <View className="gap-2.5 px-5 pt-3" style={{ paddingBottom: FOOTER_PADDING }}>
+      {children}
+    </View>
+  );
+}
+
+/** A screen inside the safe area whose child fills it and scrolls by itself, such as a `PagedList`. */
+export function ListScreen({
+  header,
+  footer,
+  backgroundColor,
+  children,
+}: PropsWithChildren<ScreenProps & { backgroundColor?: string }>): ReactElement {
+  const { top } = useSafeAreaInsets();
+  const paddingBottom = useBottomInset();
+  return (
+    <View
+      className="flex-1 bg-background"
+      style={[
+        { paddingTop: Math.max(top, MIN_TOP_INSET), paddingBottom },
+        backgroundColor ? { backgroundColor } : null,
+      ]}
+    >
+      {header}
+      {children}
+      {footer ? <Footer>{footer}</Footer> : null}
+    </View>
+  );
+}
+
+/** A scrolling screen. Its children are spaced evenly. */
+export function Screen({
+  onRefresh,
+  children,
+  ...props
+}: PropsWithChildren<
+  ScreenProps & { backgroundColor?: string; onRefresh?(): Promise<unknown> }
+>): ReactElement {
+  const refreshControl = useRefreshControl(onRefresh);
+  return (
+    <ListScreen {...props}>
+      <ScrollView
+        tabIndex={0}
+        contentContainerStyle={CONTENT_STYLE}
+        refreshControl={onRefresh && <RefreshControl {...refreshControl} />}
+      >
+        {children}
+      </ScrollView>
+    </ListScreen>
+  );
+}
+
+/** A scrolling screen that keeps the focused field and the footer above the keyboard. */
+export function FormScreen({
+  header,
+  footer,
+  backgroundColor,
+  children,
+}: PropsWithChildren<ScreenProps & { backgroundColor?: string }>): ReactElement {
+  const bottomInset = useBottomInset();
+  const [footerHeight, setFooterHeight] = useState(0);
+  return (
+    <ListScreen header={header} backgroundColor={backgroundColor}>
+      <KeyboardAwareScrollView
+        tabIndex={0}
+        // Leaves room for the field's error line.
+        bottomOffset={footerHeight + 40}
+        keyboardShouldPersistTaps="handled"
+        style={{ flex: 1 }}
+        contentContainerStyle={CONTENT_STYLE}
+      >
+        {children}
+      </KeyboardAwareScrollView>
+      {footer ? (
+        <KeyboardStickyView offset={{ opened: bottomInset }}>
+          <View
+            className="bg-background"
+            onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+          >
+            <Footer>{footer}</Footer>
+          </View>
+        </KeyboardStickyView>
+      ) : null}
+    </ListScreen>
+  );
+}

@@ -1,0 +1,88 @@
+import {
+  BottomSheetBackdrop,
+  BottomSheetModal,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+} from '@gorhom/bottom-sheet';
+import { use, useEffect, useEffectEvent, useRef, type PropsWithChildren, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BackHandler, Keyboard, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { RADII } from '@/constants/tokens';
+import { MembershipContext } from '@/contexts/MembershipContext';
+import { useColors } from '@/hooks/useColors';
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+
+interface SheetProps {
+  title: string;
+  onClose(): void;
+}
+
+function Backdrop(props: BottomSheetBackdropProps): ReactElement {
+  return <BottomSheetBackdrop {...props} accessible={false} appearsOnIndex={0} disappearsOnIndex={-1} />;
+}
+
+/**
+ * A bottom sheet, open for as long as it is mounted. Its children render outside the navigator, so
+ * call `useQuery` in the component that renders the sheet. It is not for text fields.
+ */
+export function Sheet({ title, onClose, children }: PropsWithChildren<SheetProps>): ReactElement {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  const membership = use(MembershipContext);
+  const sheetRef = useRef<BottomSheetModal>(null);
+  const closeSheet = useEffectEvent(onClose);
+
+  useEffect(() => {
+    Keyboard.dismiss();
+    sheetRef.current?.present();
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      closeSheet();
+      return true;
+    });
+    return () => subscription.remove();
+  }, []);
+
+  return (
+    <BottomSheetModal
+      ref={sheetRef}
+      accessible={false}
+      accessibilityRole="none"
+      accessibilityLabel={null}
+      onDismiss={onClose}
+      topInset={insets.top + 24}
+      backdropComponent={Backdrop}
+      handleComponent={null}
+      backgroundComponent={null}
+    >
+      <BottomSheetScrollView
+        style={{
+          backgroundColor: colors.background,
+          borderTopLeftRadius: RADII.ticket,
+          borderTopRightRadius: RADII.ticket,
+        }}
+      >
+        <MembershipContext value={membership}>
+          <View
+            role="dialog"
+            aria-modal
+            aria-label={title}
+            className="gap-4 px-5 pt-2"
+            style={{ paddingBottom: insets.bottom + 20 }}
+          >
+            <View className="-mb-3 h-1 w-10 self-center rounded-full bg-divider" />
+            <View className="-mb-2 -mr-2.5 flex-row items-center">
+              <AppText role="heading" size="lg" weight="semibold" className="flex-1">
+                {title}
+              </AppText>
+              <IconButton name="close" label={t('common.close')} onPress={onClose} />
+            </View>
+            {children}
+          </View>
+        </MembershipContext>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}

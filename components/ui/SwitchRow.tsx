@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { Switch } from 'react-native';
+import { WHITE } from '@/constants/tokens';
+import { useColors } from '@/hooks/useColors';
+import { ListRow, type ListRowProps } from './ListRow';
+
+interface SwitchRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'icon'> {
+  value: boolean;
+  onChange(value: boolean): void;
+  isDisabled?: boolean;
+}
+
+export function SwitchRow({ value, onChange, isDisabled, ...rowProps }: SwitchRowProps): ReactElement {
+  const colors = useColors();
+  return (
+    <ListRow
+      {...rowProps}
+      trailing={
+        <Switch
+          aria-label={rowProps.title}
+          value={value}
+          onValueChange={onChange}
+          disabled={isDisabled}
+          trackColor={{ false: colors.inputBorder, true: colors.success }}
+          ios_backgroundColor={colors.inputBorder}
+          thumbColor={WHITE}
+        />
+      }
+    />
+  );
+}

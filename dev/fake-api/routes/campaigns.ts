@@ -1,0 +1,3 @@
+import type { FakeRoute } from '../routing';
+
+export const campaignRoutes: FakeRoute[] = [];

@@ -1,0 +1,51 @@
+import { createUser, createVoucherScenario, signIn } from '../support/api';
+import { findText, openApp, press } from '../support/app';
+import { LARGE_AMOUNT_CENTS, LONG_NAME, test } from '../support/capture';
+
+test('wallet', async ({ page, context, t, capture }) => {
+  await openApp(page, '/wallet', await signIn('marina@example.com'));
+  await findText(page, 'Café Aurora').waitFor();
+  await capture('wallet-filled');
+
+  await press(page, new RegExp(t('wallet.filters.used')), 'radio');
+  await findText(page, t('vouchers.status.cancelled')).waitFor();
+  await capture('wallet-used');
+
+  await press(page, new RegExp(t('wallet.filters.active')), 'radio');
+  await press(page, /Mimo de aniversário/);
+  await findText(page, t('wallet.detail.history')).waitFor();
+  await capture('voucher-filled');
+
+  await press(page, t('common.back'));
+  await press(page, t('common.tabs.activity'), 'tab');
+  await page.getByText(t('transactions.kinds.issue')).first().waitFor();
+  await capture('activity-filled');
+
+  await context.setOffline(true);
+  await press(page, t('common.tabs.wallet'), 'tab');
+  await capture('wallet-cached-offline');
+});
+
+test('empty wallet and activity', async ({ page, t, capture, captureQueryStates }) => {
+  const user = await createUser(null);
+  await captureQueryStates('wallet', { path: '/wallet', user, apiPath: '/vouchers' });
+  await openApp(page, '/wallet', user);
+  await findText(page, t('wallet.empty.wallet')).waitFor();
+  await capture('wallet-empty');
+
+  await press(page, t('common.tabs.activity'), 'tab');
+  await findText(page, t('wallet.activity.empty')).waitFor();
+  await capture('activity-empty');
+});
+
+test('a restricted voucher with long names', async ({ page, t, capture }) => {
+  const rules = { weekdays: [1, 3, 5], minSpendCents: LARGE_AMOUNT_CENTS, singleUse: true };
+  const names = { businessName: LONG_NAME, campaignFields: { name: LONG_NAME } };
+  const { customer, voucher } = await createVoucherScenario(
+    { valueCents: LARGE_AMOUNT_CENTS, presentationAllowed: false, rules },
+    names,
+  );
+  await openApp(page, `/vouchers/${voucher.id}`, customer);
+  await findText(page, t('errors.codes.presentation_restricted')).waitFor();
+  await capture('voucher-restricted-long');
+});

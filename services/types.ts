@@ -1,0 +1,95 @@
+import type { ObservablePersistPlugin } from '@legendapp/state/sync';
+import type { ComponentType } from 'react';
+import type { Locale } from '@/types/api';
+
+export interface SecureStorage {
+  getItem(key: string): string | null;
+  /** Synchronous: the value is on disk when it returns. */
+  setItem(key: string, value: string): void;
+  deleteItem(key: string): Promise<void>;
+}
+
+export interface CacheStorage {
+  plugin: ObservablePersistPlugin;
+  /** Removes every stored byte, overwritten values included. */
+  clear(): void;
+}
+
+export interface Network {
+  /** An unknown state is reported as online. */
+  subscribe(listener: (isOnline: boolean) => void): void;
+}
+
+export interface Brightness {
+  raise(): Promise<void>;
+  restore(): Promise<void>;
+}
+
+/** `blocked`: the system no longer prompts, so only Settings can grant it. */
+export type CameraPermission = 'undetermined' | 'granted' | 'denied' | 'blocked';
+
+export interface ScannerProps {
+  isTorchOn: boolean;
+  /** Called many times for one QR code. */
+  onScan(content: string): void;
+  onError(): void;
+}
+
+export interface Camera {
+  getPermission(): Promise<CameraPermission>;
+  requestPermission(): Promise<CameraPermission>;
+  openSettings(): Promise<void>;
+  Scanner: ComponentType<ScannerProps>;
+}
+
+export interface Haptics {
+  signalSuccess(): void;
+  signalError(): void;
+  signalSelection(): void;
+}
+
+export interface PickedFile {
+  name: string;
+  bytes: Uint8Array<ArrayBuffer>;
+}
+
+export interface SharedFile {
+  name: string;
+  mimeType: string;
+  content: string | Uint8Array<ArrayBuffer>;
+}
+
+export interface Files {
+  /** Null when the user cancels. */
+  pickFile(): Promise<PickedFile | null>;
+  shareFile(file: SharedFile): Promise<void>;
+}
+
+export interface DatePickerProps {
+  /** `YYYY-MM-DD`, like `minimumDate` and the picked date. */
+  value: string;
+  minimumDate?: string;
+  locale: Locale;
+  onPick(localDate: string): void;
+  onDismiss(): void;
+}
+
+/** Everything that the app takes from the device. */
+export interface Services {
+  apiUrl: string;
+  deviceLocale: Locale;
+  deviceTimezone: string;
+  fetch(request: Request, init: { signal: AbortSignal }): Promise<Response>;
+  generateUuid(): string;
+  copyText(text: string): Promise<void>;
+  shareText(text: string): Promise<void>;
+  secureStorage: SecureStorage;
+  cacheStorage: CacheStorage;
+  network: Network;
+  brightness: Brightness;
+  camera: Camera;
+  haptics: Haptics;
+  files: Files;
+  /** Open for as long as it is mounted. */
+  DatePicker: ComponentType<DatePickerProps>;
+}

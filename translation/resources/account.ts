@@ -1,0 +1,3 @@
+import { defineResources } from '../defineResources';
+
+export const account = defineResources({}, {});
