@@ -95,6 +95,54 @@ describe('vouchers', () => {
   });
 });
 
+describe('purchases', () => {
+  test('a confirmed purchase has its tender type, customer and voucher', async () => {
+    const owner = await createOwner(server);
+    const customerEmail = createEmail();
+    const autoIssue = { campaignId: (await createCampaign(owner)).id };
+    const body = {
+      amountCents: 8000,
+      method: 'manual',
+      tenderType: 'pix',
+      isConfirmed: true,
+      customerEmail,
+      autoIssue,
+    };
+    const purchase = getSuccessBody(await owner.post('/purchases', body));
+
+    expect(await readExport(owner, 'purchases')).toMatchObject([
+      {
+        Status: 'Confirmed',
+        'Amount (R$)': '80.00',
+        Method: 'Pix',
+        'E-mail': customerEmail,
+        'Voucher ID': purchase.voucherId,
+        'Purchase ID': purchase.id,
+      },
+    ]);
+  });
+
+  test('a purchase without a customer is included', async () => {
+    const owner = await createOwner(server);
+    await owner.post('/purchases', { amountCents: 100, method: 'manual', tenderType: 'cash' });
+
+    expect(await readExport(owner, 'purchases')).toMatchObject([{ Status: 'Pending', Customer: '' }]);
+  });
+
+  test('an address that the business did not type is masked', async () => {
+    const owner = await createOwner(server);
+    const customerUserId = (await createUser(server)).id;
+    await owner.post('/purchases', {
+      amountCents: 100,
+      method: 'manual',
+      tenderType: 'cash',
+      customerUserId,
+    });
+
+    expect(await readExport(owner, 'purchases')).toMatchObject([{ 'E-mail': 'us•••@example.com' }]);
+  });
+});
+
 describe.each(['transactions', 'vouchers'])('%s privacy and safety', (name) => {
   test('no row holds a whole voucher code', async () => {
     const { owner, code } = await createVoucherScenario(server);
@@ -179,7 +227,9 @@ describe('streaming', async () => {
 describe.each(EXPORT_NAMES)('%s access', (name) => {
   test("another business's records are absent", async () => {
     const { owner } = await createVoucherScenario(server);
-    await owner.post('/purchases', { amountCents: 100, method: 'manual', tenderType: 'cash' });
+    getSuccessBody(
+      await owner.post('/purchases', { amountCents: 100, method: 'manual', tenderType: 'cash' }),
+    );
 
     expect(await readExport(await createOwner(server), name)).toEqual([]);
   });

@@ -2,7 +2,8 @@ import { Readable } from 'node:stream';
 import { stringify, type Options } from 'csv-stringify/sync';
 import type { Locale } from '../../db/schema/users.ts';
 
-export const BATCH_SIZE = 2_000;
+/** Small enough that formatting a batch delays other requests by a few milliseconds only. */
+export const BATCH_SIZE = 250;
 
 /** A number is always an amount in cents. A string is always text, and never becomes a formula. */
 export type Cell = string | number | null;

@@ -16,10 +16,7 @@ import {
 } from './vouchers.ts';
 
 /** A ledger row, or an expiry derived from its voucher. */
-interface Entry
-  extends
-    VoucherIdentity,
-    Pick<TransactionRow, 'reason' | 'amountCents' | 'balanceAfterCents' | 'billCents'> {
+interface Entry extends Pick<TransactionRow, 'reason' | 'amountCents' | 'balanceAfterCents' | 'billCents'> {
   id: string | null;
   type: keyof Labels['entryTypes'];
   localDate: string | null;
@@ -27,7 +24,7 @@ interface Entry
   memberName: string | null;
 }
 
-function formatEntry({ labels, formatInstant }: ExportScope, entry: Entry): Cell[] {
+function formatEntry({ labels, formatInstant }: ExportScope, voucher: VoucherIdentity, entry: Entry): Cell[] {
   const isCredit = entry.type === 'issue' || entry.type === 'reversal';
   return [
     entry.localDate,
@@ -38,7 +35,7 @@ function formatEntry({ labels, formatInstant }: ExportScope, entry: Entry): Cell
     entry.balanceAfterCents,
     entry.billCents,
     entry.memberName,
-    ...formatIdentity(entry),
+    ...formatIdentity(voucher),
     entry.id,
   ];
 }
@@ -46,7 +43,7 @@ function formatEntry({ labels, formatInstant }: ExportScope, entry: Entry): Cell
 function queryLedgerBatch(
   { database, businessId, from, to }: ExportScope,
   lastEntry: Entry | undefined,
-): Promise<Entry[]> {
+): Promise<(Entry & VoucherIdentity)[]> {
   const { id, localDate, createdAt, type, reason, amountCents, balanceAfterCents, billCents } = transactions;
   const ledgerFields = { id, localDate, createdAt, type, reason, amountCents, balanceAfterCents, billCents };
   // One lower bound only: given both, PostgreSQL starts each index scan at `from`.
@@ -66,9 +63,9 @@ function queryLedgerBatch(
 }
 
 async function* readEntryBatches(scope: ExportScope): AsyncGenerator<Cell[][]> {
-  yield* readBatches<Entry>(
+  yield* readBatches<Entry & VoucherIdentity>(
     (lastEntry) => queryLedgerBatch(scope, lastEntry),
-    (entry) => formatEntry(scope, entry),
+    (row) => formatEntry(scope, row, row),
   );
 
   const hasExpiredInPeriod = and(
@@ -76,8 +73,7 @@ async function* readEntryBatches(scope: ExportScope): AsyncGenerator<Cell[][]> {
     between(vouchers.expiryDate, scope.from, scope.to),
   );
   yield* readVoucherBatches(scope, hasExpiredInPeriod, (voucher) =>
-    formatEntry(scope, {
-      ...voucher,
+    formatEntry(scope, voucher, {
       id: null,
       type: 'expiry',
       reason: null,

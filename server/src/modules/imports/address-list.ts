@@ -22,9 +22,9 @@ function readLine(line: string, rowNumber: number): SheetRow[] {
 }
 
 /** Reads text without a header row, as people paste it. */
-export function readAddressList(text: string): Sheet {
-  const lines = text.split(/\r\n|\n|\r/).map((line) => removeDisplayNames(line).replaceAll('"', '').trim());
-  if (text.includes('@') && !lines.some((line) => STARTS_WITH_ADDRESS.test(line))) {
+export function readAddressList(pastedLines: string[]): Sheet {
+  const lines = pastedLines.map((line) => removeDisplayNames(line).replaceAll('"', '').trim());
+  if (lines.some((line) => line.includes('@')) && !lines.some((line) => STARTS_WITH_ADDRESS.test(line))) {
     // The addresses are in a later column, and only a header can say which column is the value.
     throw new UnreadableFileError('missing_email_column');
   }

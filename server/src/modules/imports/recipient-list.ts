@@ -26,14 +26,19 @@ export interface RecipientList {
 
 /** The first bytes of a ZIP archive (.xlsx, .ods, .numbers) and of a compound file (.xls). */
 const WORKBOOK_SIGNATURES = ['504b0304', 'd0cf11e0'];
+/** Blank lines included. Bounds the time spent on a file that consists of line breaks. */
+const MAX_LINE_COUNT = 3 * MAX_ROW_COUNT;
 
 function readSheet(file: Buffer): Sheet {
   if (WORKBOOK_SIGNATURES.includes(file.toString('hex', 0, 4)))
     throw new UnreadableFileError('workbook_file');
 
+  const lines = new TextDecoder().decode(file).split(/\r\n|\n|\r/, MAX_LINE_COUNT + 1);
+  if (lines.length > MAX_LINE_COUNT) throw new UnreadableFileError('too_many_rows');
+
   const table = readTable(file);
   if (!table && file.includes(0)) throw new UnreadableFileError('binary_file');
-  const sheet = table ?? readAddressList(new TextDecoder().decode(file));
+  const sheet = table ?? readAddressList(lines);
 
   if (sheet.rows.length === 0) throw new UnreadableFileError('no_recipients');
   if (sheet.rows.length > MAX_ROW_COUNT) throw new UnreadableFileError('too_many_rows');

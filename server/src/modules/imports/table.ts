@@ -25,8 +25,7 @@ interface Header {
 
 const DELIMITERS = [';', '\t', ',', '|'];
 const HEADER_SEARCH_ROW_COUNT = 50;
-/** Blank rows included. Bounds the time spent on a file that consists of line breaks. */
-const MAX_RECORD_COUNT = 50_000;
+const HEADER_SEARCH_BYTE_COUNT = 16_384;
 const MAX_IGNORED_COLUMN_COUNT = 20;
 
 // Matched against `normalizeColumnName`.
@@ -56,7 +55,7 @@ function isEmailColumn(name: string): boolean {
 function findHeader(file: Buffer): Header | undefined {
   const candidates = DELIMITERS.flatMap((delimiter) => {
     // A wrong delimiter makes valid quotes look misplaced, so the search tolerates them.
-    const records = parse(file, {
+    const records = parse(file.subarray(0, HEADER_SEARCH_BYTE_COUNT), {
       ...CSV_OPTIONS,
       delimiter,
       to: HEADER_SEARCH_ROW_COUNT,
@@ -81,9 +80,7 @@ function findColumnIndex({ cells, rowIndex }: Header, pattern: RegExp): number {
 
 function parseRecords(file: Buffer, delimiter: string): string[][] {
   try {
-    const records = parse(file, { ...CSV_OPTIONS, delimiter, to: MAX_RECORD_COUNT + 1 });
-    if (records.length > MAX_RECORD_COUNT) throw new UnreadableFileError('too_many_rows');
-    return records;
+    return parse(file, { ...CSV_OPTIONS, delimiter });
   } catch (error) {
     if (!(error instanceof CsvError)) throw error;
     throw new UnreadableFileError('invalid_quote', { rowNumber: Number(error.records) + 1 });
