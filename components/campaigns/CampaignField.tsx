@@ -1,0 +1,86 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { RowGroup } from '@/components/ui/Card';
+import { EmptyState } from '@/components/ui/EmptyState';
+import type { FieldProps } from '@/components/ui/Field';
+import { OptionRow } from '@/components/ui/OptionRow';
+import { QueryContent } from '@/components/ui/QueryContent';
+import { SelectField } from '@/components/ui/SelectField';
+import { Sheet } from '@/components/ui/Sheet';
+import { SkeletonRows } from '@/components/ui/Skeleton';
+import { useFormatters } from '@/hooks/useFormatters';
+import type { Query } from '@/hooks/useQuery';
+import type { IssuableCampaign } from '@/types/api';
+import { describeValidity } from './campaignTexts';
+import { CampaignTile } from './CampaignTile';
+
+interface CampaignFieldProps extends Partial<FieldProps> {
+  /** From `useIssuableCampaigns`. */
+  query: Query<IssuableCampaign[]>;
+  value: IssuableCampaign | undefined;
+  onChange(campaign: IssuableCampaign): void;
+}
+
+/** Picks one of the campaigns that can issue today. */
+export function CampaignField({
+  query,
+  value,
+  onChange,
+  label,
+  ...fieldProps
+}: CampaignFieldProps): ReactElement {
+  const { t } = useTranslation();
+  const formatters = useFormatters();
+  const [isOpen, setIsOpen] = useState(false);
+
+  function renderOptions(campaigns: IssuableCampaign[]): ReactElement {
+    if (campaigns.length === 0) {
+      return (
+        <EmptyState
+          icon="megaphone-outline"
+          title={t('campaigns.field.empty')}
+          message={t('campaigns.field.emptyHint')}
+        />
+      );
+    }
+    return (
+      <View role="radiogroup">
+        <RowGroup>
+          {campaigns.map((campaign) => (
+            <OptionRow
+              key={campaign.id}
+              leading={<CampaignTile campaign={campaign} />}
+              title={campaign.name}
+              subtitle={`${formatters.formatMoney(campaign.defaultValueCents)} · ${describeValidity(t, formatters, campaign)}`}
+              isSelected={campaign.id === value?.id}
+              onSelect={() => {
+                setIsOpen(false);
+                if (campaign.id !== value?.id) onChange(campaign);
+              }}
+            />
+          ))}
+        </RowGroup>
+      </View>
+    );
+  }
+
+  return (
+    <>
+      <SelectField
+        {...fieldProps}
+        label={label ?? t('campaigns.field.label')}
+        placeholder={t('campaigns.field.placeholder')}
+        valueText={value?.name}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <Sheet title={t('campaigns.field.placeholder')} onClose={() => setIsOpen(false)}>
+          <QueryContent query={query} skeleton={<SkeletonRows rowCount={3} />}>
+            {renderOptions}
+          </QueryContent>
+        </Sheet>
+      )}
+    </>
+  );
+}
