@@ -8,7 +8,7 @@ export default defineConfig(
   tseslint.configs.strict,
   { rules: { '@typescript-eslint/no-namespace': ['error', { allowDeclarations: true }] } },
   {
-    files: ['src/**', 'dev/**', 'bench/**'],
+    files: ['src/**', 'dev/**', 'bench/**/*.ts'],
     languageOptions: { parserOptions: { projectService: true } },
     rules: {
       '@typescript-eslint/explicit-module-boundary-types': 'error',

@@ -1,6 +1,5 @@
 import helmet from '@fastify/helmet';
 import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
-import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import type { Context } from './context.ts';
 import { ApiError } from './errors.ts';
 import { registerAccessControl } from './plugins/access.ts';
@@ -9,6 +8,7 @@ import { handleClientError, handleError } from './plugins/errors.ts';
 import { registerMetrics } from './plugins/metrics.ts';
 import { registerOpenApi } from './plugins/openapi.ts';
 import { registerRequestLog } from './plugins/request-log.ts';
+import { registerSchemaCompilers } from './plugins/schemas.ts';
 import { ROUTE_PLUGINS } from './routes.ts';
 
 declare module 'fastify' {
@@ -37,8 +37,7 @@ export async function buildApp(context: Context): Promise<FastifyInstance> {
     return503OnClosing: false,
   });
   app.decorate('context', context);
-  app.setValidatorCompiler(validatorCompiler);
-  app.setSerializerCompiler(serializerCompiler);
+  registerSchemaCompilers(app);
   app.setErrorHandler(handleError);
   app.setNotFoundHandler(() => {
     throw new ApiError('not_found');

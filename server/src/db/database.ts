@@ -36,6 +36,8 @@ export function createDatabase(
     max: POOL_SIZE,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     ...deriveTimeouts(Number(poolOptions.statement_timeout ?? STATEMENT_TIMEOUT_MS)),
+    // Compiling a query takes longer than any of these queries runs.
+    options: '-c jit=off',
     keepAlive: true,
     keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
     ...poolOptions,
@@ -54,6 +56,15 @@ function overrideQueryTimeout(client: pg.PoolClient, statementTimeoutMs: number)
   const query = (config: pg.QueryConfig, values: unknown[]) =>
     client.query({ ...config, query_timeout } as pg.QueryConfig, values);
   return { query } as pg.PoolClient;
+}
+
+/** One per connection, so that its prepared queries outlive a transaction. */
+const clientExecutors = new WeakMap<pg.PoolClient, Executor>();
+
+function getClientExecutor(client: pg.PoolClient): Executor {
+  const executor = clientExecutors.get(client) ?? drizzle({ client, casing: 'snake_case' });
+  clientExecutors.set(client, executor);
+  return executor;
 }
 
 async function rollBackTransaction(client: pg.PoolClient): Promise<boolean> {
@@ -78,10 +89,9 @@ export async function runInTransaction<Result>(
   const client = await database.$client.connect().catch((cause: unknown) => {
     throw new ApiError('service_unavailable', { cause });
   });
-  const transaction = drizzle({
-    client: statementTimeoutMs ? overrideQueryTimeout(client, statementTimeoutMs) : client,
-    casing: 'snake_case',
-  });
+  const transaction = getClientExecutor(
+    statementTimeoutMs ? overrideQueryTimeout(client, statementTimeoutMs) : client,
+  );
   let isClientReusable = true;
   try {
     await transaction.execute(sql`begin`);

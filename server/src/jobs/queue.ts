@@ -1,11 +1,19 @@
-import { sql, type SQL } from 'drizzle-orm';
+import { count, sql, type SQL } from 'drizzle-orm';
 import type { Job } from 'graphile-worker';
-import type { Executor } from '../db/database.ts';
+import { definePreparedQuery, type Executor } from '../db/database.ts';
 
 type Tasks = GraphileWorker.Tasks;
 
 /** Workers take the lowest number first, and the default is 0. */
 const BATCH_PRIORITY = 10;
+
+const getEnqueueStatement = definePreparedQuery((executor) => {
+  const jobSpecs = sql`json_populate_recordset(null::graphile_worker.job_spec, ${sql.placeholder('jobSpecs')}::json)`;
+  return executor
+    .select({ jobCount: count() })
+    .from(sql`graphile_worker.add_jobs(array(select ${jobSpecs}))`)
+    .prepare('enqueue_jobs');
+});
 
 /**
  * Queues one job per payload. Call it in the transaction of the jobs' cause, so that both commit
@@ -20,10 +28,7 @@ export async function enqueueJobs<Name extends keyof Tasks>(
   if (payloads.length === 0) return;
   const priority = payloads.length > 1 ? BATCH_PRIORITY : 0;
   const jobSpecs = JSON.stringify(payloads.map((payload) => ({ identifier: name, payload, priority })));
-  await executor.execute(sql`
-    select count(*) from graphile_worker.add_jobs(
-      array(select json_populate_recordset(null::graphile_worker.job_spec, ${jobSpecs}::json))
-    )`);
+  await getEnqueueStatement(executor).execute({ jobSpecs });
 }
 
 /** An SQL expression that queues one job, for a statement that runs without a transaction. */

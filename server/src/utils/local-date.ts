@@ -1,15 +1,27 @@
 import { TZDate } from '@date-fns/tz';
-import { millisecondsInDay } from 'date-fns/constants';
+import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 
 // A local date is a `YYYY-MM-DD` string. Arithmetic on it runs in UTC, which has no offset changes.
 
-const dateFormats = new Map<string, Intl.DateTimeFormat>();
+interface Conversion {
+  format: Intl.DateTimeFormat;
+  epochMinute: number;
+  localDate: string;
+}
+
+/** By time zone. Formatting is slow, and a date changes only on a whole minute. */
+const latestConversions = new Map<string, Conversion>();
 
 export function getLocalDate(instant: Date, timezone: string): string {
-  // Constructing a format is far slower than using one. Swedish dates are ISO 8601.
-  const format = dateFormats.get(timezone) ?? new Intl.DateTimeFormat('sv', { timeZone: timezone });
-  dateFormats.set(timezone, format);
-  return format.format(instant);
+  const epochMinute = Math.floor(instant.getTime() / millisecondsInMinute);
+  const latest = latestConversions.get(timezone);
+  if (latest?.epochMinute === epochMinute) return latest.localDate;
+
+  // Swedish dates are ISO 8601.
+  const format = latest?.format ?? new Intl.DateTimeFormat('sv', { timeZone: timezone });
+  const localDate = format.format(instant);
+  latestConversions.set(timezone, { format, epochMinute, localDate });
+  return localDate;
 }
 
 /** 0 is Sunday. */

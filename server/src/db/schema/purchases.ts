@@ -48,6 +48,8 @@ export const purchases = pgTable(
     autoIssueValueCents: integer(),
     /** The customer, or the recipient of a gift. */
     autoIssueUserId: uuid().references(() => users.id),
+    /** True while a voucher that is not cancelled links to it. `modules/ledger` maintains it. */
+    hasVoucher: boolean().notNull().default(false),
     createdBy: uuid()
       .notNull()
       .references(() => users.id),
@@ -62,6 +64,14 @@ export const purchases = pgTable(
       foreignColumns: [campaigns.businessId, campaigns.id],
     }),
     index('purchases_status_index').on(table.businessId, table.status, table.id),
+    index('purchases_unlinked_index')
+      .on(table.businessId, table.id)
+      .where(sql`not ${table.hasVoucher} and ${table.status} in ('pending', 'confirmed')`),
+    index('purchases_voucher_pending_index')
+      .on(table.businessId, table.id)
+      .where(
+        sql`not ${table.hasVoucher} and ${table.status} = 'confirmed' and ${table.autoIssueCampaignId} is not null`,
+      ),
     index('purchases_customer_index').on(table.customerUserId),
     uniqueIndex('purchases_idempotency_key')
       .on(table.businessId, table.createdBy, table.idempotencyKey)

@@ -67,6 +67,12 @@ export const vouchers = pgTable(
     index('vouchers_active_expiry_index')
       .on(table.expiresAt)
       .where(sql`${table.status} = 'active' and ${table.expiresAt} is not null`),
+    index('vouchers_expiry_date_index')
+      .on(table.businessId, table.expiryDate)
+      .where(sql`${table.expiryDate} is not null`),
+    index('vouchers_purchase_index')
+      .on(table.purchaseId)
+      .where(sql`${table.purchaseId} is not null`),
     uniqueIndex('vouchers_purchase_key')
       .on(table.purchaseId)
       .where(sql`${table.purchaseId} is not null and ${table.status} <> 'cancelled'`),

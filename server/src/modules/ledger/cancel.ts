@@ -6,6 +6,7 @@ import { transactions, type CancelReason } from '../../db/schema/transactions.ts
 import { vouchers, type VoucherRow } from '../../db/schema/vouchers.ts';
 import { enqueueJobs } from '../../jobs/queue.ts';
 import { getLocalDate } from '../../utils/local-date.ts';
+import { lockLinkedPurchases, setPurchaseLinks } from './purchase-links.ts';
 
 /** PostgreSQL takes 65,535 parameters in a statement. */
 const INSERT_BATCH_SIZE = 2_000;
@@ -26,6 +27,7 @@ export async function recordCancellations(
   condition: SQL,
   { reason, actorUserId, now }: Cancellation,
 ): Promise<VoucherRow[]> {
+  await lockLinkedPurchases(transaction, condition);
   const isUnexpired = or(isNull(vouchers.expiresAt), gte(vouchers.expiresAt, now));
   const lockedVouchers = await transaction
     .select({ ...getTableColumns(vouchers), timezone: businesses.timezone })
@@ -46,6 +48,9 @@ export async function recordCancellations(
     .update(vouchers)
     .set({ status: 'cancelled', balanceCents: 0 })
     .where(sql`${vouchers.id} = any(${sql.param(voucherIds)}::uuid[])`);
+
+  const purchaseIds = lockedVouchers.flatMap(({ purchaseId }) => purchaseId ?? []);
+  await setPurchaseLinks(transaction, purchaseIds, false);
 
   const ledgerRows = lockedVouchers
     .filter((voucher) => voucher.balanceCents > 0)

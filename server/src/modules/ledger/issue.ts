@@ -1,12 +1,13 @@
 import { sql } from 'drizzle-orm';
 import { v7 as createUuidV7 } from 'uuid';
-import type { Executor } from '../../db/database.ts';
+import { definePreparedQuery, type Executor } from '../../db/database.ts';
 import { transactions } from '../../db/schema/transactions.ts';
 import { vouchers, type VoucherRow } from '../../db/schema/vouchers.ts';
 import { enqueueJobs } from '../../jobs/queue.ts';
 import type { Idempotency } from '../../utils/idempotency.ts';
 import { generateVoucherCode } from '../vouchers/codes.ts';
 import type { RuleColumns } from '../vouchers/usage-rules.ts';
+import { setPurchaseLinks } from './purchase-links.ts';
 
 /** What all vouchers of one issue have in common. */
 export interface VoucherTemplate
@@ -30,6 +31,49 @@ export interface Recipient extends Partial<Idempotency> {
 
 type IdentifiedRecipient = Recipient & { voucherId: string };
 
+const { placeholder } = sql;
+
+const getIssueStatement = definePreparedQuery((executor) => {
+  const input = executor.$with('input', {}).as(sql`
+    select * from json_to_recordset(${placeholder('recipients')}::json) as input (
+      "voucherId" uuid, "transactionId" uuid, "customerUserId" uuid, "isCustomerEmailVisible" boolean,
+      code text, "valueCents" integer, "purchaseId" uuid, "idempotencyKey" text, "requestHash" text
+    )`);
+
+  const voucher = executor.$with('voucher', {}).as(sql`
+    insert into ${vouchers} (
+      id, customer_user_id, is_customer_email_visible, code, value_cents, balance_cents, purchase_id,
+      business_id, campaign_id, category, color, terms, presentation_allowed,
+      min_spend_cents, max_per_use_cents, weekdays, expiry_date, expires_at, single_use,
+      status, issued_by, created_at
+    )
+    select
+      "voucherId", "customerUserId", "isCustomerEmailVisible", code, "valueCents", "valueCents", "purchaseId",
+      ${placeholder('businessId')}, ${placeholder('campaignId')}, ${placeholder('category')}, ${placeholder('color')},
+      ${placeholder('terms')}, ${placeholder('presentationAllowed')},
+      ${placeholder('minSpendCents')}, ${placeholder('maxPerUseCents')}, ${placeholder('weekdays')},
+      ${placeholder('expiryDate')}, ${placeholder('expiresAt')}, ${placeholder('singleUse')},
+      'active', ${placeholder('actorUserId')}, ${placeholder('createdAt')}
+    from input
+    on conflict (code) do nothing
+    returning id, business_id, campaign_id, customer_user_id, value_cents, issued_by, created_at`);
+
+  const ledgerRows = executor.$with('ledger_rows', {
+    voucherId: sql<string>`voucher_id`.as('voucher_id'),
+  }).as(sql`
+    insert into ${transactions} (
+      id, business_id, voucher_id, campaign_id, customer_user_id, type, amount_cents, balance_after_cents,
+      actor_user_id, created_at, local_date, idempotency_key, request_hash
+    )
+    select
+      "transactionId", business_id, id, campaign_id, customer_user_id, 'issue', value_cents, value_cents,
+      issued_by, created_at, ${placeholder('localDate')}, "idempotencyKey", "requestHash"
+    from voucher join input on "voucherId" = id
+    returning voucher_id`);
+
+  return executor.with(input, voucher, ledgerRows).select().from(ledgerRows).prepare('record_issues');
+});
+
 /** Returns the ids that were inserted. A recipient whose random code is taken is skipped. */
 async function insertVouchers(
   transaction: Executor,
@@ -43,40 +87,12 @@ async function insertVouchers(
     transactionId: createUuidV7(),
     code: generateVoucherCode(),
   }));
-  const result = await transaction.execute<{ voucher_id: string }>(sql`
-    with input as (
-      select * from json_to_recordset(${JSON.stringify(inputRows)}::json) as input (
-        "voucherId" uuid, "transactionId" uuid, "customerUserId" uuid, "isCustomerEmailVisible" boolean,
-        code text, "valueCents" integer, "purchaseId" uuid, "idempotencyKey" text, "requestHash" text
-      )
-    ), voucher as (
-      insert into ${vouchers} (
-        id, customer_user_id, is_customer_email_visible, code, value_cents, balance_cents, purchase_id,
-        business_id, campaign_id, category, color, terms, presentation_allowed,
-        min_spend_cents, max_per_use_cents, weekdays, expiry_date, expires_at, single_use,
-        status, issued_by, created_at
-      )
-      select
-        "voucherId", "customerUserId", "isCustomerEmailVisible", code, "valueCents", "valueCents", "purchaseId",
-        ${template.businessId}, ${template.campaignId}, ${template.category}, ${template.color},
-        ${template.terms}, ${template.presentationAllowed},
-        ${template.minSpendCents}, ${template.maxPerUseCents}, ${sql.param(template.weekdays)},
-        ${template.expiryDate}, ${template.expiresAt}, ${template.singleUse},
-        'active', ${actorUserId}, ${template.createdAt}
-      from input
-      on conflict (code) do nothing
-      returning id, business_id, campaign_id, customer_user_id, value_cents, issued_by, created_at
-    )
-    insert into ${transactions} (
-      id, business_id, voucher_id, campaign_id, customer_user_id, type, amount_cents, balance_after_cents,
-      actor_user_id, created_at, local_date, idempotency_key, request_hash
-    )
-    select
-      "transactionId", business_id, id, campaign_id, customer_user_id, 'issue', value_cents, value_cents,
-      issued_by, created_at, ${template.localDate}, "idempotencyKey", "requestHash"
-    from voucher join input on "voucherId" = id
-    returning voucher_id`);
-  return new Set(result.rows.map((row) => row.voucher_id));
+  const rows = await getIssueStatement(transaction).execute({
+    ...template,
+    actorUserId,
+    recipients: JSON.stringify(inputRows),
+  });
+  return new Set(rows.map((row) => row.voucherId));
 }
 
 /**
@@ -95,6 +111,9 @@ export async function recordIssues(
     const insertedIds = await insertVouchers(transaction, template, actorUserId, pendingRecipients);
     pendingRecipients = pendingRecipients.filter(({ voucherId }) => !insertedIds.has(voucherId));
   }
+  const purchaseIds = recipients.flatMap(({ purchaseId }) => purchaseId ?? []);
+  await setPurchaseLinks(transaction, purchaseIds, true);
+
   const payloads = identifiedRecipients.map(({ voucherId }) => ({ voucherId }));
   await enqueueJobs(transaction, 'send_voucher_received', payloads);
   return payloads.map(({ voucherId }) => voucherId);

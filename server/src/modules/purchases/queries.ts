@@ -13,19 +13,16 @@ import { selectEffectiveStatus } from '../vouchers/records.ts';
 import { createPixPayload } from './pix.ts';
 import type { Purchase, PurchaseQuery } from './schemas.ts';
 
-const HAS_NO_VOUCHER = sql`not exists (
-  select from ${vouchers} where ${vouchers.purchaseId} = ${purchases.id} and ${vouchers.status} <> 'cancelled')`;
-
 /** A voucher that its holder gave up by deleting their account is not owed again. */
 const HAS_NO_ERASED_HOLDER = sql`not exists (
   select from ${vouchers} join ${users} on ${users.id} = ${vouchers.customerUserId}
   where ${vouchers.purchaseId} = ${purchases.id} and ${users.erasedAt} is not null)`;
 
 export const IS_VOUCHER_PENDING = sql<boolean>`(${purchases.status} = 'confirmed'
-  and ${purchases.autoIssueCampaignId} is not null and ${HAS_NO_VOUCHER} and ${HAS_NO_ERASED_HOLDER})`;
+  and ${purchases.autoIssueCampaignId} is not null and not ${purchases.hasVoucher} and ${HAS_NO_ERASED_HOLDER})`;
 
 export const IS_LINKABLE = sql<boolean>`((${purchases.status} = 'confirmed'
-  or (${purchases.status} = 'pending' and ${purchases.method} = 'manual')) and ${HAS_NO_VOUCHER})`;
+  or (${purchases.status} = 'pending' and ${purchases.method} = 'manual')) and not ${purchases.hasVoucher})`;
 
 const customers = alias(users, 'customers');
 const recipients = alias(users, 'recipients');

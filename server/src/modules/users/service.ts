@@ -1,7 +1,7 @@
 import { and, eq, isNull, ne, sql, type SQL } from 'drizzle-orm';
 import { v7 as createUuidV7 } from 'uuid';
 import type { Context } from '../../context.ts';
-import type { Executor } from '../../db/database.ts';
+import { definePreparedQuery, type Executor } from '../../db/database.ts';
 import { businesses, memberships } from '../../db/schema/businesses.ts';
 import { users } from '../../db/schema/users.ts';
 import { ApiError } from '../../errors.ts';
@@ -53,6 +53,24 @@ export async function updateUser(
   return getAccount(database, userId);
 }
 
+const getUserUpsert = definePreparedQuery((executor) => {
+  const input = executor.$with('input', {}).as(sql`
+    select * from json_to_recordset(${sql.placeholder('newUsers')}::json) as input (id uuid, email text)`);
+  const existingUsers = executor.$with('existing_users', {}).as(sql`
+    select id, email from ${users} where email = any(array(select email from input)) for key share`);
+  const insertedUsers = executor.$with('inserted_users', {}).as(sql`
+    insert into ${users} (id, email, created_at)
+    select id, email, ${sql.placeholder('now')} from input
+    where email not in (select email from existing_users)
+    on conflict (email) do nothing
+    returning id, email`);
+  return executor
+    .with(input, existingUsers, insertedUsers)
+    .select({ id: sql<string>`id`, email: sql<string>`email` })
+    .from(sql`(table existing_users union all table inserted_users) as found_users`)
+    .prepare('upsert_users');
+});
+
 /**
  * Returns a lookup from each of `emails` to its user id, and creates the users that do not exist.
  * The rows stay locked against erasure until `transaction` ends.
@@ -63,25 +81,19 @@ export async function findOrCreateUsers(
   now: Date,
 ): Promise<(email: string) => string> {
   // One order for all callers, so that overlapping lists cannot deadlock.
-  const sortedEmails = [...new Set(emails)].sort();
-  const ids = sortedEmails.map(() => createUuidV7());
-  await transaction.execute(sql`
-    insert into ${users} (id, email, created_at)
-    select id, email, ${now}::timestamptz
-    from unnest(${sql.param(ids)}::uuid[], ${sql.param(sortedEmails)}::text[]) as input (id, email)
-    on conflict (email) do nothing`);
-
-  const rows = await transaction
-    .select({ id: users.id, email: users.email })
-    .from(users)
-    .where(sql`${users.email} = any(${sql.param(sortedEmails)}::text[])`)
-    .for('key share');
-  const idsByEmail = new Map(rows.map((row) => [row.email, row.id]));
+  let pendingEmails = [...new Set(emails)].sort();
+  const idsByEmail = new Map<string, string>();
+  // A user that a parallel request creates meanwhile is visible only to the next statement.
+  while (pendingEmails.length > 0) {
+    const newUsers = JSON.stringify(pendingEmails.map((email) => ({ id: createUuidV7(), email })));
+    const rows = await getUserUpsert(transaction).execute({ newUsers, now });
+    for (const { email, id } of rows) idsByEmail.set(email, id);
+    pendingEmails = pendingEmails.filter((email) => !idsByEmail.has(email));
+  }
 
   return (email) => {
     const id = idsByEmail.get(email);
-    // Only when the account was erased between the two statements; a retry creates a new one.
-    if (id === undefined) throw new ApiError('service_unavailable');
+    if (id === undefined) throw new Error('email is not one of emails');
     return id;
   };
 }

@@ -1,5 +1,5 @@
 import { and, eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
-import type { Executor } from '../../db/database.ts';
+import { definePreparedQuery, type Executor } from '../../db/database.ts';
 import { businesses } from '../../db/schema/businesses.ts';
 import { campaigns } from '../../db/schema/campaigns.ts';
 import { users } from '../../db/schema/users.ts';
@@ -38,15 +38,24 @@ export function selectVoucherRecords(executor: Executor) {
     .innerJoin(users, eq(users.id, vouchers.customerUserId));
 }
 
+const getVoucherQuery = definePreparedQuery((executor) =>
+  selectVoucherRecords(executor)
+    .where(
+      and(
+        eq(vouchers.businessId, sql.placeholder('businessId')),
+        eq(vouchers.id, sql.placeholder('voucherId')),
+      ),
+    )
+    .prepare('select_voucher'),
+);
+
 /** Throws `not_found` for a voucher of another business. */
 export async function getVoucherRecord(
   executor: Executor,
   businessId: string,
   voucherId: string,
 ): Promise<VoucherRecord> {
-  const [record] = await selectVoucherRecords(executor).where(
-    and(eq(vouchers.businessId, businessId), eq(vouchers.id, voucherId)),
-  );
+  const [record] = await getVoucherQuery(executor).execute({ businessId, voucherId });
   return requireRecord(record);
 }
 

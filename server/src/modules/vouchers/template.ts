@@ -1,5 +1,5 @@
-import { and, eq } from 'drizzle-orm';
-import type { Executor } from '../../db/database.ts';
+import { and, eq, sql } from 'drizzle-orm';
+import { definePreparedQuery, type Executor } from '../../db/database.ts';
 import { businesses } from '../../db/schema/businesses.ts';
 import { campaigns, type CampaignRow } from '../../db/schema/campaigns.ts';
 import { ApiError, requireRecord } from '../../errors.ts';
@@ -13,6 +13,18 @@ type TemplateRequest = Pick<
   NewVoucher,
   'campaignId' | 'category' | 'color' | 'terms' | 'rules' | 'presentationAllowed'
 >;
+
+const getCampaignLockQuery = definePreparedQuery((executor) =>
+  executor
+    .select({ campaign: campaigns, timezone: businesses.timezone, closedAt: businesses.closedAt })
+    .from(businesses)
+    .innerJoin(campaigns, eq(campaigns.businessId, businesses.id))
+    .where(
+      and(eq(businesses.id, sql.placeholder('businessId')), eq(campaigns.id, sql.placeholder('campaignId'))),
+    )
+    .for('share')
+    .prepare('lock_issuing_campaign'),
+);
 
 function getCampaignRules(campaign: CampaignRow, today: string, timezone: string): RuleColumns {
   if (campaign.validityDays === null) return pickRuleColumns(campaign);
@@ -30,12 +42,10 @@ export async function loadVoucherTemplate(
   request: TemplateRequest,
   now: Date,
 ): Promise<VoucherTemplate> {
-  const [row] = await transaction
-    .select({ campaign: campaigns, timezone: businesses.timezone, closedAt: businesses.closedAt })
-    .from(businesses)
-    .innerJoin(campaigns, eq(campaigns.businessId, businesses.id))
-    .where(and(eq(businesses.id, businessId), eq(campaigns.id, request.campaignId)))
-    .for('share');
+  const [row] = await getCampaignLockQuery(transaction).execute({
+    businessId,
+    campaignId: request.campaignId,
+  });
   const { campaign, timezone, closedAt } = requireRecord(row);
 
   const today = getLocalDate(now, timezone);
