@@ -1,3 +1,70 @@
-export default function EmptyScreen(): null {
-  return null;
+import type { ReactElement } from 'react';
+import {
+  OpenCampaignsSection,
+  QuickActions,
+  TrackingSection,
+} from '@/components/dashboard/DashboardSections';
+import { FirstRunCard } from '@/components/dashboard/FirstRunCard';
+import { SummaryCard } from '@/components/dashboard/SummaryCard';
+import { BusinessHeader } from '@/components/profiles/BusinessHeader';
+import { PendingPurchasesSection } from '@/components/purchases/PendingPurchasesSection';
+import { PendingDebitNotice } from '@/components/redemption/PendingDebitNotice';
+import { QueryContent } from '@/components/ui/QueryContent';
+import { Screen } from '@/components/ui/Screen';
+import { SkeletonBlock, SkeletonRows } from '@/components/ui/Skeleton';
+import { useHasPermission } from '@/contexts/MembershipContext';
+import { useQuery } from '@/hooks/useQuery';
+import { getData } from '@/services/api/client';
+import type { Dashboard } from '@/types/api';
+
+/** Other members' debits arrive while the screen stays open. */
+const POLL_INTERVAL_MS = 30_000;
+
+function DashboardSkeleton(): ReactElement {
+  return (
+    <>
+      <SkeletonBlock className="h-[220px] rounded-ticket" />
+      <SkeletonBlock className="h-12 rounded-control" />
+      <SkeletonRows rowCount={3} />
+    </>
+  );
+}
+
+function DashboardContent({ dashboard }: { dashboard: Dashboard }): ReactElement {
+  const isFirstRun = useHasPermission('owner') && !dashboard.hasVouchers;
+  if (isFirstRun) {
+    return (
+      <>
+        <FirstRunCard dashboard={dashboard} />
+        <PendingPurchasesSection dashboard={dashboard} />
+        {dashboard.openCampaigns.length > 0 && <OpenCampaignsSection campaigns={dashboard.openCampaigns} />}
+      </>
+    );
+  }
+  return (
+    <>
+      <SummaryCard dashboard={dashboard} />
+      <QuickActions />
+      <PendingPurchasesSection dashboard={dashboard} />
+      <OpenCampaignsSection campaigns={dashboard.openCampaigns} />
+      <TrackingSection />
+    </>
+  );
+}
+
+export default function DashboardScreen(): ReactElement {
+  const query = useQuery({
+    key: 'dashboard',
+    fetch: (api) => api.GET('/dashboard').then(getData),
+    pollIntervalMs: POLL_INTERVAL_MS,
+  });
+
+  return (
+    <Screen header={<BusinessHeader />} onRefresh={query.refresh}>
+      <PendingDebitNotice />
+      <QueryContent query={query} skeleton={<DashboardSkeleton />}>
+        {(dashboard) => <DashboardContent dashboard={dashboard} />}
+      </QueryContent>
+    </Screen>
+  );
 }
