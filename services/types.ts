@@ -25,9 +25,6 @@ export interface Brightness {
   restore(): Promise<void>;
 }
 
-/** `blocked`: the system no longer prompts, so only Settings can grant it. */
-export type CameraPermission = 'undetermined' | 'granted' | 'denied' | 'blocked';
-
 export interface ScannerProps {
   isTorchOn: boolean;
   /** Called many times for one QR code. */
@@ -36,8 +33,9 @@ export interface ScannerProps {
 }
 
 export interface Camera {
-  getPermission(): Promise<CameraPermission>;
-  requestPermission(): Promise<CameraPermission>;
+  hasPermission(): Promise<boolean>;
+  /** Prompts, unless the user has refused for good; then only Settings can grant it. */
+  requestPermission(): Promise<boolean>;
   openSettings(): Promise<void>;
   Scanner: ComponentType<ScannerProps>;
 }

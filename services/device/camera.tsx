@@ -1,12 +1,8 @@
-import { Camera as ExpoCamera, CameraView, type PermissionResponse } from 'expo-camera';
+import { Camera as ExpoCamera, CameraView } from 'expo-camera';
 import { openSettings } from 'expo-linking';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import type { Camera, CameraPermission, ScannerProps } from '../types';
-
-function convertPermission({ status, canAskAgain }: PermissionResponse): CameraPermission {
-  return status === 'denied' && !canAskAgain ? 'blocked' : status;
-}
+import type { Camera, ScannerProps } from '../types';
 
 function Scanner({ isTorchOn, onScan, onError }: ScannerProps): ReactElement {
   return (
@@ -21,8 +17,8 @@ function Scanner({ isTorchOn, onScan, onError }: ScannerProps): ReactElement {
 }
 
 export const camera: Camera = {
-  getPermission: () => ExpoCamera.getCameraPermissionsAsync().then(convertPermission),
-  requestPermission: () => ExpoCamera.requestCameraPermissionsAsync().then(convertPermission),
+  hasPermission: async () => (await ExpoCamera.getCameraPermissionsAsync()).granted,
+  requestPermission: async () => (await ExpoCamera.requestCameraPermissionsAsync()).granted,
   openSettings,
   Scanner,
 };

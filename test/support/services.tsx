@@ -15,9 +15,9 @@ export function createTestDevice(state) {
     secureItems,
     cacheItems,
     isOnline: true,
-    cameraPermission: 'granted',
+    hasCameraPermission: true,
     /** What the system prompt answers. */
-    cameraPromptAnswer: 'granted',
+    isCameraPromptAccepted: true,
     isBrightnessRaised: false,
     /** Every request that left the phone, as "METHOD /path". */
     requests: [],
@@ -68,8 +68,8 @@ export function createTestDevice(state) {
         restore: async () => (device.isBrightnessRaised = false),
       },
       camera: {
-        getPermission: async () => device.cameraPermission,
-        requestPermission: async () => (device.cameraPermission = device.cameraPromptAnswer),
+        hasPermission: async () => device.hasCameraPermission,
+        requestPermission: async () => (device.hasCameraPermission = device.isCameraPromptAccepted),
         openSettings: jest.fn(async () => undefined),
         // Tests fire `scan` and `pick` events on these two.
         Scanner: (props) => <View testID="scanner" {...props} />,
