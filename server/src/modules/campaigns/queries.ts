@@ -1,17 +1,14 @@
-import { and, count, desc, eq, gte, inArray, isNull, lte, ne, or, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, gte, isNull, lte, ne, or, type SQL } from 'drizzle-orm';
 import type { Context } from '../../context.ts';
 import { createPage, isAfterCursor, type Page, type PageQuery } from '../../db/pagination.ts';
 import { campaigns, type CampaignRow } from '../../db/schema/campaigns.ts';
-import { vouchers } from '../../db/schema/vouchers.ts';
 import { requireRecord } from '../../errors.ts';
 import { getLocalDate } from '../../utils/local-date.ts';
 import type { Member } from '../auth/sessions.ts';
-import { selectEffectiveStatus } from '../vouchers/records.ts';
+import { computeBalanceChange, queryMovements, sumMovements } from '../reports/movements.ts';
 import { serializeRules } from '../vouchers/usage-rules.ts';
 import { isCampaignIssuing } from './rules.ts';
 import type { Campaign, CampaignQuery, IssuableCampaign } from './schemas.ts';
-
-const EMPTY_TOTALS = { issuedCount: 0, redeemedCents: 0, outstandingCents: 0 };
 
 function serializeCampaign(row: CampaignRow, today: string): IssuableCampaign {
   return {
@@ -41,25 +38,22 @@ async function queryCampaigns(
   );
 }
 
-async function addTotals({ database, clock }: Context, items: IssuableCampaign[]): Promise<Campaign[]> {
-  const isOutstanding = sql`${selectEffectiveStatus(clock.getTime())} = 'active'`;
-  const rows = await database
-    .select({
-      id: vouchers.campaignId,
-      issuedCount: count(),
-      redeemedCents: sql`sum(${vouchers.redeemedCents})`.mapWith(Number),
-      outstandingCents:
-        sql`coalesce(sum(${vouchers.balanceCents}) filter (where ${isOutstanding}), 0)`.mapWith(Number),
-    })
-    .from(vouchers)
-    .where(
-      inArray(
-        vouchers.campaignId,
-        items.map((item) => item.id),
-      ),
-    )
-    .groupBy(vouchers.campaignId);
-  return items.map((item) => ({ ...item, ...EMPTY_TOTALS, ...rows.find((row) => row.id === item.id) }));
+async function addTotals(
+  { database, clock }: Context,
+  { businessId, timezone }: Member,
+  items: IssuableCampaign[],
+): Promise<Campaign[]> {
+  const now = clock.getTime();
+  const rows = await queryMovements(database, { businessId, to: getLocalDate(now, timezone), now });
+  return items.map((item) => {
+    const total = sumMovements(rows.filter((row) => row.campaignId === item.id));
+    return {
+      ...item,
+      issuedCount: total.issuedCount,
+      redeemedCents: total.validatedCents,
+      outstandingCents: computeBalanceChange(total),
+    };
+  });
 }
 
 export async function listCampaigns(
@@ -73,12 +67,12 @@ export async function listCampaigns(
     query.status && eq(campaigns.status, query.status),
     query,
   );
-  return { ...page, items: await addTotals(context, page.items) };
+  return { ...page, items: await addTotals(context, member, page.items) };
 }
 
 export async function getCampaign(context: Context, member: Member, campaignId: string): Promise<Campaign> {
   const page = await queryCampaigns(context, member, eq(campaigns.id, campaignId), { limit: 1 });
-  const [campaign] = await addTotals(context, page.items);
+  const [campaign] = await addTotals(context, member, page.items);
   return requireRecord(campaign);
 }
 

@@ -3,7 +3,7 @@ import { campaigns } from '../../db/schema/campaigns.ts';
 import { transactions, type TransactionRow } from '../../db/schema/transactions.ts';
 import { users } from '../../db/schema/users.ts';
 import { vouchers } from '../../db/schema/vouchers.ts';
-import { hasExpiredBalance } from '../reports/queries.ts';
+import { hasExpiredBalance } from '../reports/movements.ts';
 import { BATCH_SIZE, readBatches, type Cell, type CsvTable } from './csv.ts';
 import type { Labels } from './labels.ts';
 import { MEMBER_NAME, members, type ExportScope } from './scope.ts';

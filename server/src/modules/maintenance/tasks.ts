@@ -5,6 +5,7 @@ import type { Context } from '../../context.ts';
 import { rateLimitCounters, sessions, signInCodes } from '../../db/schema/auth.ts';
 import { presentTokens, vouchers } from '../../db/schema/vouchers.ts';
 import { SESSION_IDLE_DAYS } from '../auth/sessions.ts';
+import { cacheDailyMovements } from '../reports/movements.ts';
 
 declare global {
   namespace GraphileWorker {
@@ -34,6 +35,7 @@ export function createMaintenanceTasks(context: Context): TaskList {
     async run_nightly_maintenance() {
       await markExpiredVouchers(context);
       await deleteExpiredCredentials(context);
+      await cacheDailyMovements(context);
     },
   };
 }

@@ -4,30 +4,10 @@ import { campaigns } from '../../db/schema/campaigns.ts';
 import { getLocalDate } from '../../utils/local-date.ts';
 import type { Member } from '../auth/sessions.ts';
 import { selectIntervalUnit, splitPeriod } from './intervals.ts';
+import { computeBalanceChange, queryMovements, sumMovements, type MovementRow } from './movements.ts';
 import { createPeriod } from './period.ts';
-import {
-  NO_MOVEMENT,
-  queryMovements,
-  queryUpcomingExpiry,
-  type Movement,
-  type MovementRow,
-} from './queries.ts';
 import type { CampaignStatement, Report, ReportQuery, Statement } from './schemas.ts';
-
-const MOVEMENT_FIELDS = Object.keys(NO_MOVEMENT) as (keyof Movement)[];
-
-function sumMovements(rows: MovementRow[]): Movement {
-  const total = { ...NO_MOVEMENT };
-  for (const row of rows) {
-    for (const field of MOVEMENT_FIELDS) total[field] += row[field] ?? 0;
-  }
-  return total;
-}
-
-function computeBalanceChange(movement: Movement): number {
-  const { issuedCents, redeemedCents, reversedCents, cancelledCents, expiredCents } = movement;
-  return issuedCents - redeemedCents + reversedCents - cancelledCents - expiredCents;
-}
+import { queryUpcomingExpiry } from './upcoming-expiry.ts';
 
 function createStatement(rows: MovementRow[]): Statement {
   const openingBalanceCents = computeBalanceChange(sumMovements(rows.filter((row) => row.intervalIndex < 0)));
@@ -70,7 +50,7 @@ export async function getReport(context: Context, member: Member, query: ReportQ
   const intervals = splitPeriod(period, intervalUnit);
   const startDates = intervals.map((interval) => interval.from);
   const [rows, upcomingExpiry] = await Promise.all([
-    queryMovements(context.database, { businessId, startDates, to, now }),
+    queryMovements(context.database, { businessId, to, now }, startDates),
     queryUpcomingExpiry(context.database, businessId, today, now),
   ]);
 
