@@ -35,3 +35,15 @@ export function applyAccount(session: Session, account: Account): Session {
   if (!previousMembership || findActiveMembership(nextSession)) return nextSession;
   return { account, profileId: CUSTOMER_PROFILE_ID, revokedBusinessName: previousMembership.businessName };
 }
+
+export function listInvitations(account: Account | null): Membership[] {
+  return account?.memberships.filter((membership) => membership.status === 'invited') ?? [];
+}
+
+/** `account` after one of its memberships has changed. Like the server's, it omits a revoked one. */
+export function replaceMembership(account: Account, changedMembership: Membership): Account {
+  const memberships = account.memberships
+    .map((membership) => (membership.id === changedMembership.id ? changedMembership : membership))
+    .filter((membership) => membership.status !== 'revoked');
+  return { ...account, memberships };
+}

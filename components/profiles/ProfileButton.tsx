@@ -1,22 +1,16 @@
-import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable } from 'react-native';
-import { Avatar } from '@/components/ui/Avatar';
-import { useAccount } from '@/hooks/useAccount';
+import { AvatarButton } from './AvatarButton';
+import { ProfileSwitcher } from './ProfileSwitcher';
 
 /** The avatar in the Wallet's header, which opens the profile switcher. */
 export function ProfileButton(): ReactElement {
   const { t } = useTranslation();
-  const user = useAccount()?.user;
+  const [isSwitcherOpen, setIsSwitcherOpen] = useState(false);
   return (
-    <Pressable
-      role="button"
-      aria-label={t('common.tabs.account')}
-      onPress={() => router.push('/profiles')}
-      className="active:opacity-70"
-    >
-      <Avatar name={user?.displayName ?? user?.email ?? ''} />
-    </Pressable>
+    <>
+      <AvatarButton label={t('profiles.switchProfile')} onPress={() => setIsSwitcherOpen(true)} />
+      {isSwitcherOpen && <ProfileSwitcher onClose={() => setIsSwitcherOpen(false)} />}
+    </>
   );
 }
