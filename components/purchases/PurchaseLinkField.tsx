@@ -1,9 +1,98 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/ui/Button';
+import { RowGroup } from '@/components/ui/Card';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { IconButton } from '@/components/ui/IconButton';
+import { OptionRow } from '@/components/ui/OptionRow';
+import { QueryContent } from '@/components/ui/QueryContent';
+import { SelectField } from '@/components/ui/SelectField';
+import { Sheet } from '@/components/ui/Sheet';
+import { SkeletonRows } from '@/components/ui/Skeleton';
+import { useHasPermission } from '@/contexts/MembershipContext';
+import { useCachePurchase, usePurchase } from '@/hooks/purchases/usePurchase';
+import { usePurchaseList } from '@/hooks/purchases/usePurchaseList';
+import { useFormatters } from '@/hooks/useFormatters';
+import type { Purchase } from '@/types/api';
+import { describePayment, getPaymentKind, getPurchaseBadge, PAYMENT_ICONS } from './purchaseTexts';
 
-/** Picks the purchase that a new voucher is linked to. */
-export function PurchaseLinkField(_props: {
+interface PurchaseLinkFieldProps {
   purchaseId: string | null;
   onChange(purchaseId: string | null): void;
-}): ReactElement | null {
-  return null;
+  errorMessage?: string;
+}
+
+/** Picks the purchase that a new voucher is linked to. Absent for a member who cannot list purchases. */
+export function PurchaseLinkField({ purchaseId, onChange, errorMessage }: PurchaseLinkFieldProps): ReactElement | null {
+  const { t } = useTranslation();
+  const { formatMoney, formatInstant } = useFormatters();
+  const canListPurchases = useHasPermission('purchases');
+  const cachePurchase = useCachePurchase();
+  const [isOpen, setIsOpen] = useState(false);
+  const linkableList = usePurchaseList({ voucher: 'linkable' }, isOpen);
+  const linkedPurchase = usePurchase(canListPurchases ? purchaseId : null).data;
+  if (!canListPurchases) return null;
+
+  function selectPurchase(purchase: Purchase): void {
+    cachePurchase(purchase);
+    onChange(purchase.id);
+    setIsOpen(false);
+  }
+
+  function renderOption(purchase: Purchase): ReactElement {
+    const badge = getPurchaseBadge(t, purchase);
+    return (
+      <OptionRow
+        key={purchase.id}
+        icon={PAYMENT_ICONS[getPaymentKind(purchase)]}
+        tone={badge.tone}
+        title={formatMoney(purchase.amountCents)}
+        subtitle={`${describePayment(t, purchase)}\n${badge.label} · ${formatInstant(purchase.createdAt)}`}
+        isSelected={purchase.id === purchaseId}
+        onSelect={() => selectPurchase(purchase)}
+      />
+    );
+  }
+
+  const label = t('purchases.linkField.label');
+  const isLinked = purchaseId !== null;
+  return (
+    <>
+      <SelectField
+        label={label}
+        hint={isLinked ? t('purchases.linkField.hint') : undefined}
+        errorMessage={errorMessage}
+        valueText={linkedPurchase && `${formatMoney(linkedPurchase.amountCents)} · ${describePayment(t, linkedPurchase)}`}
+        placeholder={t(isLinked ? 'common.loading' : 'purchases.linkField.none')}
+        onPress={() => setIsOpen(true)}
+        trailing={
+          isLinked && (
+            <IconButton
+              name="close-circle"
+              size={20}
+              color="textMuted"
+              label={`${t('common.clear')}: ${label}`}
+              onPress={() => onChange(null)}
+            />
+          )
+        }
+      />
+      {isOpen && (
+        <Sheet title={t('purchases.linkField.title')} onClose={() => setIsOpen(false)}>
+          <QueryContent query={linkableList} skeleton={<SkeletonRows rowCount={3} />}>
+            {({ items }) =>
+              items.length > 0 ? (
+                <RowGroup>{items.map(renderOption)}</RowGroup>
+              ) : (
+                <EmptyState icon="card-outline" title={t('purchases.linkField.empty')} />
+              )
+            }
+          </QueryContent>
+          {linkableList.data?.nextCursor ? (
+            <Button variant="text" label={t('purchases.linkField.showMore')} onPress={linkableList.loadNextPage} />
+          ) : null}
+        </Sheet>
+      )}
+    </>
+  );
 }

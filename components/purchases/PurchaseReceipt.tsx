@@ -1,0 +1,68 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { RowGroup } from '@/components/ui/Card';
+import { DetailRow } from '@/components/ui/DetailRow';
+import { ListRow } from '@/components/ui/ListRow';
+import { useHasPermission } from '@/contexts/MembershipContext';
+import { useFormatters } from '@/hooks/useFormatters';
+import type { Purchase } from '@/types/api';
+import { getCustomerName, getPaymentKind } from './purchaseTexts';
+
+const DATED_STATUSES = ['failed', 'confirmed', 'refunded'] as const;
+
+/** The linked voucher, or else the one that a confirmation will issue. */
+export function PurchaseVoucherCard({ purchase }: { purchase: Purchase }): ReactElement | null {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormatters();
+  const canOpenVoucher = useHasPermission('issue');
+  const { voucherId, voucherStatus, voucherValueCents, spentCents, autoIssue, status } = purchase;
+
+  if (voucherId !== null && voucherStatus !== null && voucherValueCents !== null) {
+    const statusLabel = t(`vouchers.status.${voucherStatus}`);
+    return (
+      <RowGroup>
+        <ListRow
+          icon="ticket-outline"
+          tone={voucherStatus === 'active' ? 'success' : 'neutral'}
+          title={t('purchases.detail.voucherOf', { amount: formatMoney(voucherValueCents) })}
+          subtitle={t('purchases.detail.spent', { status: statusLabel, amount: formatMoney(spentCents) })}
+          onPress={canOpenVoucher ? () => router.push(`/business/vouchers/${voucherId}`) : undefined}
+        />
+      </RowGroup>
+    );
+  }
+
+  if (!autoIssue || (status !== 'pending' && status !== 'confirmed')) return null;
+  const recipient = autoIssue.recipient.email ?? getCustomerName(t, autoIssue.recipient);
+  const lines = [
+    t('purchases.detail.plannedVoucher', { campaignName: autoIssue.campaignName, recipient }),
+    t(status === 'pending' ? 'purchases.detail.issuedOnConfirmation' : 'purchases.detail.notIssued'),
+  ];
+  return (
+    <RowGroup>
+      <ListRow
+        icon={autoIssue.recipient.id === purchase.customerUserId ? 'ticket-outline' : 'gift-outline'}
+        title={t('purchases.detail.voucherOf', { amount: formatMoney(autoIssue.valueCents) })}
+        subtitle={lines.join('\n')}
+      />
+    </RowGroup>
+  );
+}
+
+export function PurchaseReceipt({ purchase }: { purchase: Purchase }): ReactElement {
+  const { t } = useTranslation();
+  const { formatInstant } = useFormatters();
+  return (
+    <RowGroup>
+      {purchase.customer && <DetailRow label={t('purchases.detail.customer')} value={getCustomerName(t, purchase.customer)} />}
+      <DetailRow label={t('purchases.detail.method')} value={t(`purchases.methods.${getPaymentKind(purchase)}`)} />
+      <DetailRow label={t('purchases.detail.reference')} value={purchase.reference} />
+      <DetailRow label={t('purchases.detail.createdAt')} value={formatInstant(purchase.createdAt)} />
+      {DATED_STATUSES.map((status) => {
+        const instant = purchase[`${status}At`];
+        return instant && <DetailRow key={status} label={t(`purchases.status.${status}`)} value={formatInstant(instant)} />;
+      })}
+    </RowGroup>
+  );
+}
