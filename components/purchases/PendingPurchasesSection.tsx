@@ -16,7 +16,10 @@ function PurchaseGroup({ filter, purchases, totalCount = 0 }: PurchaseGroupProps
   const { t } = useTranslation();
   if (purchases.length === 0) return null;
   const action = {
-    label: totalCount > purchases.length ? t('purchases.dashboard.seeAll', { total: totalCount }) : t('common.seeAll'),
+    label:
+      totalCount > purchases.length
+        ? t('purchases.dashboard.seeAll', { total: totalCount })
+        : t('common.seeAll'),
     onPress: () => router.navigate({ pathname: '/business/purchases', params: { filter } }),
   };
   return (
@@ -35,7 +38,10 @@ export function PendingPurchasesSection({ dashboard }: { dashboard: Dashboard })
   const { pendingPurchases, pendingPurchaseCount } = dashboard;
   return (
     <>
-      <PurchaseGroup filter="voucherPending" purchases={pendingPurchases.filter(({ isVoucherPending }) => isVoucherPending)} />
+      <PurchaseGroup
+        filter="voucherPending"
+        purchases={pendingPurchases.filter(({ isVoucherPending }) => isVoucherPending)}
+      />
       <PurchaseGroup
         filter="pending"
         purchases={pendingPurchases.filter(({ status }) => status === 'pending')}

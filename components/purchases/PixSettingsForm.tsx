@@ -66,11 +66,14 @@ export function PixSettingsForm({ settings, onSaved }: PixSettingsFormProps): Re
   }
 
   const saving = useSubmit(
-    ({ api }, body: NewPixSettingsInput) => api.PUT('/business/pix', { body }).then(getData).then(applySettings),
+    ({ api }, body: NewPixSettingsInput) =>
+      api.PUT('/business/pix', { body }).then(getData).then(applySettings),
     {
       onError(error) {
         if (!hasErrorCode(error, 'invalid_request')) return;
-        setError(error.details?.field === 'pixCity' ? 'pixCity' : 'pixKey', { message: getErrorMessage(t, error) });
+        setError(error.details?.field === 'pixCity' ? 'pixCity' : 'pixKey', {
+          message: getErrorMessage(t, error),
+        });
       },
     },
   );

@@ -27,7 +27,26 @@ const OWNER_DECISIONS: Record<Purchase['method'], Partial<Record<PurchaseStatus,
   link: { pending: ['fail'] },
 };
 
-export function PurchaseDetail({ purchase, query }: { purchase: Purchase; query: Query<Purchase> }): ReactElement {
+/** A replacement covers only what was not spent, and its address is typed again: it may have been wrong. */
+function getIssuePrefill(purchase: Purchase): Record<string, string | number | undefined> {
+  const { id, amountCents, autoIssue, customer, spentCents, voucherId } = purchase;
+  const email = (autoIssue?.recipient ?? customer)?.email;
+  const isEmailUsable = voucherId === null && email && !email.includes('•');
+  return {
+    purchaseId: id,
+    campaignId: autoIssue?.campaignId,
+    valueCents: Math.max(0, (autoIssue?.valueCents ?? amountCents) - spentCents),
+    customerEmail: isEmailUsable ? email : undefined,
+  };
+}
+
+export function PurchaseDetail({
+  purchase,
+  query,
+}: {
+  purchase: Purchase;
+  query: Query<Purchase>;
+}): ReactElement {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
   const isOnline = useIsOnline();
@@ -45,7 +64,10 @@ export function PurchaseDetail({ purchase, query }: { purchase: Purchase; query:
   const decisions = (isOwner && OWNER_DECISIONS[method][status]) || [];
   const isLinkMissing = isPending && method === 'link' && purchase.paymentUrl === null;
 
-  function renderDecisionButton(decision: Decision, variant: 'primary' | 'secondary' | 'danger'): ReactElement {
+  function renderDecisionButton(
+    decision: Decision,
+    variant: 'primary' | 'secondary' | 'danger',
+  ): ReactElement {
     return (
       <Button
         key={decision}
@@ -65,7 +87,7 @@ export function PurchaseDetail({ purchase, query }: { purchase: Purchase; query:
       isCompact={!isVoucherPending}
       icon="ticket-outline"
       label={t('purchases.detail.issueVoucher')}
-      onPress={() => router.push({ pathname: '/business/issue', params: { purchaseId: purchase.id } })}
+      onPress={() => router.push({ pathname: '/business/issue', params: getIssuePrefill(purchase) })}
     />
   );
   const mainButton =
@@ -111,7 +133,9 @@ export function PurchaseDetail({ purchase, query }: { purchase: Purchase; query:
       <PurchaseReceipt purchase={purchase} />
       {!isVoucherPending && issueButton}
       {decisions.map((decision) =>
-        decision === 'confirm' ? !isPending && renderDecisionButton(decision, 'secondary') : renderDecisionButton(decision, 'danger'),
+        decision === 'confirm'
+          ? !isPending && renderDecisionButton(decision, 'secondary')
+          : renderDecisionButton(decision, 'danger'),
       )}
       {isOwner && method === 'link' && status === 'confirmed' && (
         <FooterNote>{t('purchases.detail.refundAtProvider')}</FooterNote>

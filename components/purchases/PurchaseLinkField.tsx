@@ -23,7 +23,11 @@ interface PurchaseLinkFieldProps {
 }
 
 /** Picks the purchase that a new voucher is linked to. Absent for a member who cannot list purchases. */
-export function PurchaseLinkField({ purchaseId, onChange, errorMessage }: PurchaseLinkFieldProps): ReactElement | null {
+export function PurchaseLinkField({
+  purchaseId,
+  onChange,
+  errorMessage,
+}: PurchaseLinkFieldProps): ReactElement | null {
   const { t } = useTranslation();
   const { formatMoney, formatInstant } = useFormatters();
   const canListPurchases = useHasPermission('purchases');
@@ -62,7 +66,10 @@ export function PurchaseLinkField({ purchaseId, onChange, errorMessage }: Purcha
         label={label}
         hint={isLinked ? t('purchases.linkField.hint') : undefined}
         errorMessage={errorMessage}
-        valueText={linkedPurchase && `${formatMoney(linkedPurchase.amountCents)} · ${describePayment(t, linkedPurchase)}`}
+        valueText={
+          linkedPurchase &&
+          `${formatMoney(linkedPurchase.amountCents)} · ${describePayment(t, linkedPurchase)}`
+        }
         placeholder={t(isLinked ? 'common.loading' : 'purchases.linkField.none')}
         onPress={() => setIsOpen(true)}
         trailing={
@@ -89,7 +96,11 @@ export function PurchaseLinkField({ purchaseId, onChange, errorMessage }: Purcha
             }
           </QueryContent>
           {linkableList.data?.nextCursor ? (
-            <Button variant="text" label={t('purchases.linkField.showMore')} onPress={linkableList.loadNextPage} />
+            <Button
+              variant="text"
+              label={t('purchases.linkField.showMore')}
+              onPress={linkableList.loadNextPage}
+            />
           ) : null}
         </Sheet>
       )}

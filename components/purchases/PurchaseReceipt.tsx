@@ -55,13 +55,22 @@ export function PurchaseReceipt({ purchase }: { purchase: Purchase }): ReactElem
   const { formatInstant } = useFormatters();
   return (
     <RowGroup>
-      {purchase.customer && <DetailRow label={t('purchases.detail.customer')} value={getCustomerName(t, purchase.customer)} />}
-      <DetailRow label={t('purchases.detail.method')} value={t(`purchases.methods.${getPaymentKind(purchase)}`)} />
+      {purchase.customer && (
+        <DetailRow label={t('purchases.detail.customer')} value={getCustomerName(t, purchase.customer)} />
+      )}
+      <DetailRow
+        label={t('purchases.detail.method')}
+        value={t(`purchases.methods.${getPaymentKind(purchase)}`)}
+      />
       <DetailRow label={t('purchases.detail.reference')} value={purchase.reference} />
       <DetailRow label={t('purchases.detail.createdAt')} value={formatInstant(purchase.createdAt)} />
       {DATED_STATUSES.map((status) => {
         const instant = purchase[`${status}At`];
-        return instant && <DetailRow key={status} label={t(`purchases.status.${status}`)} value={formatInstant(instant)} />;
+        return (
+          instant && (
+            <DetailRow key={status} label={t(`purchases.status.${status}`)} value={formatInstant(instant)} />
+          )
+        );
       })}
     </RowGroup>
   );

@@ -22,7 +22,11 @@ export function PurchaseRow({ purchase }: { purchase: Purchase }): ReactElement 
   }
 
   return (
-    <Pressable role="button" onPress={openPurchase} className="flex-row items-center gap-3 py-3 active:opacity-60">
+    <Pressable
+      role="button"
+      onPress={openPurchase}
+      className="flex-row items-center gap-3 py-3 active:opacity-60"
+    >
       <IconTile name={PAYMENT_ICONS[getPaymentKind(purchase)]} tone={badge.tone} />
       {/* The lines wrap, so that a large amount or a large text size is never cut. */}
       <View className="flex-1 gap-0.5">

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
@@ -14,7 +14,7 @@ const APPEARANCES = {
   pending: { outcome: 'pending' },
   confirmed: { outcome: 'success' },
   failed: { outcome: 'failure' },
-  refunded: { outcome: 'pending', icon: 'arrow-undo-outline' },
+  refunded: { outcome: 'neutral', icon: 'arrow-undo-outline' },
 } as const;
 
 /** The amount, with the code to pay it by or else with the payment's result. */
@@ -23,6 +23,7 @@ export function PurchaseSummary({ purchase }: { purchase: Purchase }): ReactElem
   const { formatMoney } = useFormatters();
   const { businessName } = useMembership();
   const { status, method, paymentUrl, pixPayload } = purchase;
+  const [initialStatus] = useState(status);
   const title = t(`purchases.detail.headings.${status}`);
   const amount = formatMoney(purchase.amountCents);
   const code = pixPayload ?? paymentUrl;
@@ -34,7 +35,15 @@ export function PurchaseSummary({ purchase }: { purchase: Purchase }): ReactElem
       confirmed: undefined,
       refunded: undefined,
     }[status];
-    return <ResultSummary {...APPEARANCES[status]} title={title} amountText={amount} message={message} />;
+    return (
+      <ResultSummary
+        {...APPEARANCES[status]}
+        title={title}
+        amountText={amount}
+        message={message}
+        hasHaptics={status !== initialStatus}
+      />
+    );
   }
 
   const kind = method === 'link' ? 'link' : 'pix';

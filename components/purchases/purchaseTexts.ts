@@ -28,7 +28,9 @@ export function getCustomerName(t: TFunction, { displayName }: CustomerSummary):
 }
 
 /** True while an approval of another amount is neither corrected nor refunded. */
-export function hasAmountMismatch(purchase: Purchase): purchase is Purchase & { mismatchedAmountCents: number } {
+export function hasAmountMismatch(
+  purchase: Purchase,
+): purchase is Purchase & { mismatchedAmountCents: number } {
   return purchase.mismatchedAmountCents !== null && purchase.status !== 'refunded';
 }
 

@@ -20,6 +20,7 @@ const OUTCOMES = {
     icon: 'time-outline',
     iconColor: 'onPrimary',
   },
+  neutral: { outerClass: 'bg-divider', innerClass: 'bg-text-muted', icon: 'remove', iconColor: 'background' },
 } as const;
 
 interface ResultSummaryProps {
@@ -29,6 +30,8 @@ interface ResultSummaryProps {
   amountText?: string;
   /** For a failure: what happened to the money, and what to do next. */
   message?: string;
+  /** False for a past result that the user only looks up. */
+  hasHaptics?: boolean;
 }
 
 /** The top of a result screen. It also announces the result and gives haptic feedback. */
@@ -38,14 +41,16 @@ export function ResultSummary({
   title,
   amountText,
   message,
+  hasHaptics = true,
 }: ResultSummaryProps): ReactElement {
   const { haptics } = useServices();
   const appearance = OUTCOMES[outcome];
   useAnnouncement([title, amountText, message].filter(Boolean).join('. '));
   useEffect(() => {
+    if (!hasHaptics) return;
     if (outcome === 'success') haptics.signalSuccess();
     if (outcome === 'failure') haptics.signalError();
-  }, [haptics, outcome]);
+  }, [haptics, hasHaptics, outcome]);
 
   return (
     <View className="items-center gap-1 pt-6">

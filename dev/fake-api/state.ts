@@ -1,5 +1,12 @@
 import type { TokenState } from '@/server/src/modules/redemptions/rules';
-import type { BusinessTransaction, BusinessVoucher, IssuableCampaign, Membership, User } from '@/types/api';
+import type {
+  BusinessTransaction,
+  BusinessVoucher,
+  IssuableCampaign,
+  Membership,
+  Purchase,
+  User,
+} from '@/types/api';
 
 export type StoredVoucher = Omit<
   BusinessVoucher,
@@ -23,6 +30,11 @@ export type StoredTransaction = Pick<
   | 'localDate'
 > & { idempotencyKey: string | null };
 
+export type StoredPurchase = Omit<
+  Purchase,
+  'voucherId' | 'voucherStatus' | 'voucherValueCents' | 'spentCents' | 'isVoucherPending' | 'isLinkable'
+>;
+
 /** The fake's tables. Every list is oldest first. */
 export class FakeState {
   users: User[] = [];
@@ -31,6 +43,7 @@ export class FakeState {
   campaigns: Omit<IssuableCampaign, 'isIssuing'>[] = [];
   vouchers: StoredVoucher[] = [];
   transactions: StoredTransaction[] = [];
+  purchases: StoredPurchase[] = [];
   presentTokens = new Map<string, TokenState & { voucherId: string }>();
   private idCount = 0;
 

@@ -4,5 +4,6 @@ import { useQuery } from '../useQuery';
 
 /** Undefined until the server has answered. */
 export function usePaymentOptions(): PaymentOptions | undefined {
-  return useQuery({ key: 'paymentOptions', fetch: (api) => api.GET('/purchases/options').then(getData) }).data;
+  return useQuery({ key: 'paymentOptions', fetch: (api) => api.GET('/purchases/options').then(getData) })
+    .data;
 }

@@ -35,12 +35,15 @@ export function usePurchaseDecision(purchase: Purchase): PurchaseDecision {
     const sentences = [
       t(`purchases.decisions.${decision}.message`),
       isDestructive && isCancellable && t('purchases.decisions.cancelsVoucher'),
-      purchase.spentCents > 0 && t('purchases.decisions.alreadySpent', { amount: formatMoney(purchase.spentCents) }),
+      purchase.spentCents > 0 &&
+        t('purchases.decisions.alreadySpent', { amount: formatMoney(purchase.spentCents) }),
     ];
     const isConfirmed = await confirm({
       title: t(`purchases.decisions.${decision}.title`),
       message: sentences.filter(Boolean).join(' '),
-      confirmLabel: t(`purchases.decisions.${decision}.confirmLabel`, { amount: formatMoney(purchase.amountCents) }),
+      confirmLabel: t(`purchases.decisions.${decision}.confirmLabel`, {
+        amount: formatMoney(purchase.amountCents),
+      }),
       isDestructive,
     });
     if (isConfirmed) await submit(decision);

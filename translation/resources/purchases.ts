@@ -10,11 +10,16 @@ export const purchases = defineResources(
     methods: { link: 'Payment link', pix: 'Pix', card: 'Card', cash: 'Cash' },
     empty: {
       title: 'No purchases yet',
-      message: 'Sell a voucher by payment link or at the counter. It is issued once the payment is confirmed.',
+      message:
+        'Sell a voucher by payment link or at the counter. It is issued once the payment is confirmed.',
       filtered: 'No purchases with this status',
       showAll: 'Show all purchases',
     },
-    dashboard: { pending: 'Waiting for confirmation', voucherPending: 'Paid, with no voucher', seeAll: 'See all {{total}}' },
+    dashboard: {
+      pending: 'Waiting for confirmation',
+      voucherPending: 'Paid, with no voucher',
+      seeAll: 'See all {{total}}',
+    },
     linkField: {
       label: 'Linked purchase (optional)',
       title: 'Link a purchase',
@@ -27,6 +32,7 @@ export const purchases = defineResources(
       amount: 'Amount',
       amountRequired: 'Enter the amount.',
       payment: 'Payment',
+      optionalCustomer: 'Customer (optional)',
       counter: 'At the counter',
       counterHint: 'The owner confirms it',
       linkHint: 'Confirms itself when the customer pays',
@@ -59,7 +65,8 @@ export const purchases = defineResources(
       pixHint: "The customer scans this in their bank's app.",
       ownerConfirms: 'The owner confirms it once the money is in.',
       failedHint: 'No payment was confirmed. To charge again, start a new purchase.',
-      mismatch: 'The provider approved {{paidAmount}}, not {{amount}}, so this purchase was not confirmed. Refund that payment with the provider.',
+      mismatch:
+        'The provider approved {{paidAmount}}, not {{amount}}, so this purchase was not confirmed. Refund that payment with the provider.',
       voucherPending: 'The customer paid and has no voucher. Issue one, or refund the payment.',
       linkMissing: 'The payment provider has not sent the link yet.',
       requestLink: 'Get the link',
@@ -76,7 +83,8 @@ export const purchases = defineResources(
       plannedVoucher: '{{campaignName}}, for {{recipient}}',
       issuedOnConfirmation: 'Issued when the payment is confirmed',
       issueVoucher: 'Issue voucher',
-      refundAtProvider: 'To refund a payment link, use your payment provider. The voucher is then cancelled here.',
+      refundAtProvider:
+        'To refund a payment link, use your payment provider. The voucher is then cancelled here.',
     },
     decisions: {
       confirm: {
@@ -88,7 +96,8 @@ export const purchases = defineResources(
       fail: {
         action: 'Mark as failed',
         title: 'Mark this purchase as failed?',
-        message: 'Do this when the customer did not pay. If the money arrives later, the purchase can still be confirmed.',
+        message:
+          'Do this when the customer did not pay. If the money arrives later, the purchase can still be confirmed.',
         confirmLabel: 'Mark {{amount}} as failed',
       },
       refund: {
@@ -103,7 +112,8 @@ export const purchases = defineResources(
     pix: {
       title: 'Pix at the counter',
       heading: 'Get paid by Pix',
-      introduction: 'Each Pix purchase shows a code with the exact amount. The money goes straight to your account.',
+      introduction:
+        'Each Pix purchase shows a code with the exact amount. The money goes straight to your account.',
       key: 'Pix key',
       keyPlaceholder: 'CPF, CNPJ, e-mail, mobile or random',
       keyHint: 'We e-mail you whenever the key changes.',
@@ -120,13 +130,15 @@ export const purchases = defineResources(
       setUp: 'Add Pix key',
     },
     errorReasons: {
-      payment_provider_failed: 'The payment provider did not answer. The purchase is saved and nobody was charged. Try again to get its link.',
+      payment_provider_failed:
+        'The payment provider did not answer. The purchase is saved and nobody was charged. Try again to get its link.',
       payment_links_unavailable: 'Payment links are not available: no payment provider is connected.',
       provider_notification_required: 'Only the payment provider can confirm or refund a payment link.',
       purchase_status_changed: 'The status of this purchase has just changed.',
       purchase_not_linkable: 'That purchase already has a voucher or was not paid. Choose another one.',
       invalid_pix_key: 'That is not a Pix key. Copy it from your bank app.',
-      ambiguous_pix_key: 'That could be a CPF or a mobile number. Write a CPF with its dots, or a mobile number with +55.',
+      ambiguous_pix_key:
+        'That could be a CPF or a mobile number. Write a CPF with its dots, or a mobile number with +55.',
     },
   },
   {
@@ -138,11 +150,16 @@ export const purchases = defineResources(
     methods: { link: 'Link de pagamento', pix: 'Pix', card: 'Cartão', cash: 'Dinheiro' },
     empty: {
       title: 'Nenhuma venda ainda',
-      message: 'Venda um vale por link de pagamento ou no balcão. Ele é emitido assim que o pagamento é confirmado.',
+      message:
+        'Venda um vale por link de pagamento ou no balcão. Ele é emitido assim que o pagamento é confirmado.',
       filtered: 'Nenhuma venda nesta situação',
       showAll: 'Ver todas as vendas',
     },
-    dashboard: { pending: 'Aguardando confirmação', voucherPending: 'Pagas e sem vale', seeAll: 'Ver as {{total}}' },
+    dashboard: {
+      pending: 'Aguardando confirmação',
+      voucherPending: 'Pagas e sem vale',
+      seeAll: 'Ver as {{total}}',
+    },
     linkField: {
       label: 'Venda vinculada (opcional)',
       title: 'Vincular uma venda',
@@ -155,6 +172,7 @@ export const purchases = defineResources(
       amount: 'Valor',
       amountRequired: 'Digite o valor.',
       payment: 'Pagamento',
+      optionalCustomer: 'Cliente (opcional)',
       counter: 'No balcão',
       counterHint: 'O responsável confirma',
       linkHint: 'Confirma sozinho quando o cliente paga',
@@ -187,7 +205,8 @@ export const purchases = defineResources(
       pixHint: 'O cliente lê este código no app do banco.',
       ownerConfirms: 'O responsável confirma quando o dinheiro entrar.',
       failedHint: 'Nenhum pagamento foi confirmado. Para cobrar de novo, faça uma nova venda.',
-      mismatch: 'O provedor aprovou {{paidAmount}}, e não {{amount}}, por isso a venda não foi confirmada. Reembolse esse pagamento no provedor.',
+      mismatch:
+        'O provedor aprovou {{paidAmount}}, e não {{amount}}, por isso a venda não foi confirmada. Reembolse esse pagamento no provedor.',
       voucherPending: 'O cliente pagou e está sem vale. Emita um ou reembolse o pagamento.',
       linkMissing: 'O provedor de pagamento ainda não enviou o link.',
       requestLink: 'Gerar o link',
@@ -204,7 +223,8 @@ export const purchases = defineResources(
       plannedVoucher: '{{campaignName}}, para {{recipient}}',
       issuedOnConfirmation: 'Emitido quando o pagamento for confirmado',
       issueVoucher: 'Emitir vale',
-      refundAtProvider: 'Para reembolsar um link, use o seu provedor de pagamento. O vale é cancelado aqui em seguida.',
+      refundAtProvider:
+        'Para reembolsar um link, use o seu provedor de pagamento. O vale é cancelado aqui em seguida.',
     },
     decisions: {
       confirm: {
@@ -216,7 +236,8 @@ export const purchases = defineResources(
       fail: {
         action: 'Marcar como não paga',
         title: 'Marcar a venda como não paga?',
-        message: 'Use quando o cliente não pagou. Se o dinheiro chegar depois, a venda ainda pode ser confirmada.',
+        message:
+          'Use quando o cliente não pagou. Se o dinheiro chegar depois, a venda ainda pode ser confirmada.',
         confirmLabel: 'Não recebi {{amount}}',
       },
       refund: {
@@ -231,7 +252,8 @@ export const purchases = defineResources(
     pix: {
       title: 'Pix no balcão',
       heading: 'Receba por Pix',
-      introduction: 'Cada venda no Pix mostra um código com o valor exato. O dinheiro cai direto na sua conta.',
+      introduction:
+        'Cada venda no Pix mostra um código com o valor exato. O dinheiro cai direto na sua conta.',
       key: 'Chave Pix',
       keyPlaceholder: 'CPF, CNPJ, e-mail, celular…',
       keyHint: 'Avisamos por e-mail sempre que a chave mudar.',
@@ -242,19 +264,22 @@ export const purchases = defineResources(
       currentKey: 'Os pagamentos vão para',
       remove: 'Remover chave',
       removeTitle: 'Remover a chave Pix?',
-      removeMessage: 'As vendas deixam de mostrar o código Pix. Os códigos já enviados continuam funcionando.',
+      removeMessage:
+        'As vendas deixam de mostrar o código Pix. Os códigos já enviados continuam funcionando.',
       missingForOwner: 'Cadastre sua chave Pix para mostrar um código com o valor exato.',
       missingForMember: 'Para mostrar um código Pix aqui, peça ao responsável para cadastrar a chave.',
       setUp: 'Cadastrar chave Pix',
     },
     errorReasons: {
-      payment_provider_failed: 'O provedor de pagamento não respondeu. A venda está salva e ninguém foi cobrado. Tente de novo para gerar o link.',
+      payment_provider_failed:
+        'O provedor de pagamento não respondeu. A venda está salva e ninguém foi cobrado. Tente de novo para gerar o link.',
       payment_links_unavailable: 'Links de pagamento estão indisponíveis: não há provedor conectado.',
       provider_notification_required: 'Só o provedor de pagamento confirma ou reembolsa um link.',
       purchase_status_changed: 'A situação desta venda acabou de mudar.',
       purchase_not_linkable: 'Essa venda já tem um vale ou não foi paga. Escolha outra.',
       invalid_pix_key: 'Isso não é uma chave Pix. Copie a chave do app do seu banco.',
-      ambiguous_pix_key: 'Isso pode ser um CPF ou um celular. Escreva o CPF com os pontos, ou o celular com +55.',
+      ambiguous_pix_key:
+        'Isso pode ser um CPF ou um celular. Escreva o CPF com os pontos, ou o celular com +55.',
     },
   },
 );

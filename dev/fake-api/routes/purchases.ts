@@ -39,21 +39,38 @@ export function advancePurchase(
   const voucher = state.vouchers.find((row) => row.purchaseId === purchase.id && row.status !== 'cancelled');
   if (status === 'confirmed' && purchase.autoIssue && !voucher) {
     const { campaignId, valueCents, recipient } = purchase.autoIssue;
-    issueVoucher(state, member, { campaignId, valueCents, customerUserId: recipient.id, purchaseId: purchase.id });
+    issueVoucher(state, member, {
+      campaignId,
+      valueCents,
+      customerUserId: recipient.id,
+      purchaseId: purchase.id,
+    });
   }
   if (status !== 'confirmed' && voucher) {
     const { balanceCents: amountCents } = voucher;
-    const cancellation = { type: 'cancel', reason: `purchase_${status}`, actorUserId: member.userId } as const;
+    const cancellation = {
+      type: 'cancel',
+      reason: `purchase_${status}`,
+      actorUserId: member.userId,
+    } as const;
     if (amountCents > 0) appendTransaction(state, voucher, { ...cancellation, amountCents });
     voucher.status = 'cancelled';
   }
 }
 
-export function createPurchase(state: FakeState, member: Membership, request: NewPurchaseInput): StoredPurchase {
+export function createPurchase(
+  state: FakeState,
+  member: Membership,
+  request: NewPurchaseInput,
+): StoredPurchase {
   const { amountCents, method, customerEmail, autoIssue } = request;
   const id = state.generateId();
-  const customerUserId = customerEmail ? findOrCreateUser(state, customerEmail).id : (request.customerUserId ?? null);
-  const recipientId = autoIssue?.recipientEmail ? findOrCreateUser(state, autoIssue.recipientEmail).id : customerUserId;
+  const customerUserId = customerEmail
+    ? findOrCreateUser(state, customerEmail).id
+    : (request.customerUserId ?? null);
+  const recipientId = autoIssue?.recipientEmail
+    ? findOrCreateUser(state, autoIssue.recipientEmail).id
+    : customerUserId;
   const campaign = state.campaigns.find((row) => row.id === autoIssue?.campaignId);
   const purchase: StoredPurchase = {
     id,
@@ -90,7 +107,9 @@ export function createPurchase(state: FakeState, member: Membership, request: Ne
 
 function findPurchase({ state, pathParameter, requireMember }: FakeRequest): StoredPurchase {
   const { businessId } = requireMember('purchases');
-  return requireRecord(state.purchases.find((row) => row.id === pathParameter && row.businessId === businessId));
+  return requireRecord(
+    state.purchases.find((row) => row.id === pathParameter && row.businessId === businessId),
+  );
 }
 
 export const purchaseRoutes = [

@@ -12,7 +12,9 @@ export default function PixSettingsScreen(): ReactElement {
   const { t } = useTranslation();
   const query = useQuery({ key: 'pixSettings', fetch: (api) => api.GET('/business/pix').then(getData) });
   if (query.data) {
-    return <PixSettingsForm settings={query.data} onSaved={(settings) => query.update(async () => settings)} />;
+    return (
+      <PixSettingsForm settings={query.data} onSaved={(settings) => query.update(async () => settings)} />
+    );
   }
 
   return (

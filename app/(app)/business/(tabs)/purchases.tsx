@@ -65,7 +65,11 @@ export default function PurchasesScreen(): ReactElement {
             <EmptyState
               icon="funnel-outline"
               title={t('purchases.empty.filtered')}
-              action={{ label: t('purchases.empty.showAll'), variant: 'secondary', onPress: () => selectFilter('all') }}
+              action={{
+                label: t('purchases.empty.showAll'),
+                variant: 'secondary',
+                onPress: () => selectFilter('all'),
+              }}
             />
           )
         }

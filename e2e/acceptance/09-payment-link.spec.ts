@@ -1,0 +1,29 @@
+import { expect, test } from '@playwright/test';
+import { createCampaign, createOwner, createUser } from '../support/api';
+import { fillField, findText, openApp, press } from '../support/app';
+
+test.use({ permissions: ['clipboard-read', 'clipboard-write'] });
+
+test('acceptance 9: payment link', async ({ page, browser }) => {
+  const [owner, customer] = await Promise.all([createOwner(), createUser()]);
+  await createCampaign(owner);
+  await openApp(page, '/business/purchases', owner);
+
+  await press(page, 'New purchase');
+  await fillField(page, 'Amount', '100.00');
+  await press(page, /Payment link/, 'radio');
+  await fillField(page, 'Customer', customer.email);
+  await press(page, 'Create payment link');
+  await press(page, 'Copy');
+  await expect(findText(page, 'Copied')).toBeVisible();
+  const paymentUrl = await page.evaluate(() => navigator.clipboard.readText());
+
+  const customerPage = await browser.newPage();
+  await customerPage.goto(paymentUrl);
+  await press(customerPage, 'Approve');
+
+  await expect(findText(page, 'Payment confirmed')).toBeVisible();
+  await expect(findText(page, /Voucher of R\$\s100\.00/)).toBeVisible();
+  await openApp(customerPage, '/wallet', customer);
+  await expect(customerPage.getByRole('button', { name: /Birthday treat, R\$\s100\.00/ })).toHaveCount(1);
+});

@@ -1,0 +1,342 @@
+import { fireEvent, screen } from 'expo-router/testing-library';
+import { addRepresentative, debitVoucher, findOrCreateUser } from '@/dev/fake-api/records';
+import { advancePurchase, createPurchase } from '@/dev/fake-api/routes/purchases';
+import { advanceTime, createScenario, press, setOnline, typeText } from '../support/app';
+import { neverRespond, respondWithError, respondWithJson } from '../support/services';
+
+const LINK = { method: 'link', tenderType: undefined };
+const PIX_SETTINGS = { pixKey: 'pix@example.com', pixKeyType: 'email', pixCity: 'Recife' };
+const EMPTY_PIX_SETTINGS = { pixKey: null, pixKeyType: null, pixCity: null };
+
+function createSaleScenario() {
+  const scenario = createScenario();
+  const { state, owner, customer, campaign, launchApp } = scenario;
+  return {
+    ...scenario,
+    addPurchase: (fields = {}) =>
+      createPurchase(state, owner, {
+        amountCents: 10_000,
+        method: 'manual',
+        tenderType: 'cash',
+        customerEmail: customer.email,
+        autoIssue: { campaignId: campaign.id },
+        ...fields,
+      }),
+    addMember: (permissions) =>
+      addRepresentative(state, owner, findOrCreateUser(state, 'caio@example.com'), { permissions }),
+    openPurchase: (purchase, member = owner) => launchApp(`/business/purchases/${purchase.id}`, member),
+  };
+}
+
+async function setSwitch(label, value) {
+  fireEvent(screen.getByLabelText(label), 'valueChange', value);
+  await advanceTime(0);
+}
+
+describe('Purchases', () => {
+  test('a row shows the amount, status, customer and method', async () => {
+    const { owner, addPurchase, launchApp } = createSaleScenario();
+    addPurchase();
+
+    await launchApp('/business/purchases', owner);
+
+    expect(screen.getByRole('button', { name: /100\.00/ })).toHaveTextContent(/Pending.*Marina S\. · Cash/);
+  });
+
+  test('a filter shows only its status', async () => {
+    const { owner, addPurchase, launchApp } = createSaleScenario();
+    addPurchase({ amountCents: 1100 });
+    addPurchase({ amountCents: 2200, isConfirmed: true });
+    await launchApp('/business/purchases', owner);
+
+    await press('Confirmed', 'radio');
+
+    expect(screen.getByText(/22\.00/)).toBeOnTheScreen();
+    expect(screen.queryByText(/11\.00/)).toBeNull();
+  });
+
+  test('an empty list says what a purchase is for', async () => {
+    const { owner, launchApp } = createSaleScenario();
+
+    await launchApp('/business/purchases', owner);
+
+    expect(screen.getByText('No purchases yet')).toBeOnTheScreen();
+  });
+
+  test('a row opens its purchase before the server answers', async () => {
+    const { owner, device, addPurchase, launchApp } = createSaleScenario();
+    device.intercept(`GET /purchases/${addPurchase().id}`, neverRespond);
+    await launchApp('/business/purchases', owner);
+
+    await press(/100\.00/);
+
+    expect(screen.getByText('Waiting for payment')).toBeOnTheScreen();
+  });
+});
+
+describe('New purchase', () => {
+  async function fillSale(scenario, member = scenario.owner) {
+    const app = await scenario.launchApp('/business/new-purchase', member);
+    await typeText('Amount', '100,00');
+    await typeText(/^Customer/, 'marina@example.com');
+    return app;
+  }
+
+  function offerLinks(device) {
+    device.intercept(
+      'GET /purchases/options',
+      respondWithJson({ isLinkAvailable: true, isPixAvailable: true }),
+    );
+  }
+
+  test('a link purchase opens on its QR code', async () => {
+    const scenario = createSaleScenario();
+    offerLinks(scenario.device);
+    await fillSale(scenario);
+
+    await press(/Payment link/, 'radio');
+    await press('Create payment link');
+
+    expect(screen.getByLabelText('QR code of the payment link')).toBeOnTheScreen();
+    expect(scenario.state.purchases).toMatchObject([
+      { method: 'link', tenderType: null, amountCents: 10_000 },
+    ]);
+  });
+
+  test('without a provider, the link option cannot be chosen and says why', async () => {
+    await fillSale(createSaleScenario());
+
+    expect(screen.queryByRole('radio', { name: /Payment link/ })).toBeNull();
+    expect(screen.getByText('Not available: no payment provider is connected')).toBeOnTheScreen();
+  });
+
+  test('a retry after a provider failure repeats the idempotency key', async () => {
+    const scenario = createSaleScenario();
+    const keys = [];
+    offerLinks(scenario.device);
+    scenario.device.intercept('POST /purchases', (request) => {
+      keys.push(request.headers.get('idempotency-key'));
+      return respondWithError('service_unavailable', { reason: 'payment_provider_failed' })();
+    });
+    await fillSale(scenario);
+    await press(/Payment link/, 'radio');
+
+    await press('Create payment link');
+    await press('Create payment link');
+
+    expect(screen.getByText(/The payment provider did not answer/)).toBeOnTheScreen();
+    expect(keys).toEqual([expect.any(String), keys[0]]);
+  });
+
+  test('the owner records and confirms a gift in one step', async () => {
+    const scenario = createSaleScenario();
+    await fillSale(scenario);
+
+    await setSwitch('Already received', true);
+    await setSwitch('It is a gift', true);
+    await typeText("Recipient's e-mail", ' Joao@Example.com ');
+    await press('Record and confirm');
+
+    const recipient = findOrCreateUser(scenario.state, 'joao@example.com');
+    expect(scenario.state.vouchers).toMatchObject([{ customerUserId: recipient.id, valueCents: 10_000 }]);
+  });
+
+  test('a voucher needs a customer', async () => {
+    const scenario = createSaleScenario();
+    await fillSale(scenario);
+    await typeText(/^Customer/, '');
+
+    await press('Record purchase');
+
+    expect(screen.getByText(/Say who gets the voucher/)).toBeOnTheScreen();
+    expect(scenario.state.purchases).toEqual([]);
+  });
+
+  test('fields that were hidden again neither block the purchase nor are sent', async () => {
+    const scenario = createSaleScenario();
+    await fillSale(scenario);
+    await setSwitch('It is a gift', true);
+    await press('Record purchase');
+
+    await setSwitch('Issue a voucher', false);
+    await press('Record purchase');
+
+    expect(scenario.state.purchases).toMatchObject([{ autoIssue: null }]);
+  });
+
+  test('a member with only the purchases permission can neither confirm nor issue', async () => {
+    const scenario = createSaleScenario();
+
+    await fillSale(scenario, scenario.addMember(['purchases']));
+
+    expect(screen.queryByLabelText('Already received')).toBeNull();
+    expect(screen.queryByLabelText('Issue a voucher')).toBeNull();
+  });
+
+  test('offline, the form says so', async () => {
+    const scenario = createSaleScenario();
+    await fillSale(scenario);
+
+    await setOnline(scenario.device, false);
+
+    expect(screen.getByText('You are offline.')).toBeOnTheScreen();
+  });
+});
+
+describe('Purchase detail', () => {
+  test('a pending link updates by itself when it is paid', async () => {
+    const { state, owner, addPurchase, openPurchase } = createSaleScenario();
+    const purchase = addPurchase(LINK);
+    const { services } = await openPurchase(purchase);
+
+    advancePurchase(state, owner, purchase, 'confirmed');
+    await advanceTime(2500);
+
+    expect(screen.getByText('Payment confirmed')).toBeOnTheScreen();
+    expect(services.haptics.signalSuccess).toHaveBeenCalledTimes(1);
+  });
+
+  test('a confirmed purchase is not polled', async () => {
+    const { device, addPurchase, openPurchase } = createSaleScenario();
+    await openPurchase(addPurchase({ isConfirmed: true }));
+    device.requests.length = 0;
+
+    await advanceTime(5000);
+
+    expect(device.requests).toEqual([]);
+  });
+
+  test('the owner has no button that confirms a link', async () => {
+    const { addPurchase, openPurchase } = createSaleScenario();
+
+    await openPurchase(addPurchase(LINK));
+
+    expect(screen.getByRole('button', { name: 'Mark as failed' })).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Confirm payment' })).toBeNull();
+  });
+
+  test('Share sends the link with the amount and the business', async () => {
+    const { addPurchase, openPurchase } = createSaleScenario();
+    const purchase = addPurchase(LINK);
+    const { services } = await openPurchase(purchase);
+
+    await press('Share');
+
+    expect(services.shareText).toHaveBeenCalledWith(
+      `Pay R$\u00A0100.00 to Café Aurora: ${purchase.paymentUrl}`,
+    );
+  });
+
+  test('Copy copies the Pix code alone', async () => {
+    const { addPurchase, openPurchase } = createSaleScenario();
+    const { services } = await openPurchase(
+      Object.assign(addPurchase({ tenderType: 'pix' }), { pixPayload: '000201' }),
+    );
+
+    await press('Copy');
+
+    expect(services.copyText).toHaveBeenCalledWith('000201');
+    expect(screen.getByRole('button', { name: 'Copied' })).toBeOnTheScreen();
+  });
+
+  test('a failed request for a missing link is explained', async () => {
+    const { device, addPurchase, openPurchase } = createSaleScenario();
+    const purchase = Object.assign(addPurchase(LINK), { paymentUrl: null });
+    await openPurchase(purchase);
+    device.intercept(
+      `POST /purchases/${purchase.id}/payment-link`,
+      respondWithError('service_unavailable', { reason: 'payment_provider_failed' }),
+    );
+
+    await press('Get the link');
+
+    expect(screen.getByText(/The payment provider did not answer/)).toBeOnTheScreen();
+  });
+
+  test('an approval of another amount is explained', async () => {
+    const { addPurchase, openPurchase } = createSaleScenario();
+
+    await openPurchase(Object.assign(addPurchase(LINK), { mismatchedAmountCents: 9000 }));
+
+    expect(screen.getByText(/The provider approved R\$\s90\.00, not R\$\s100\.00/)).toBeOnTheScreen();
+  });
+
+  test('the owner confirms a counter payment after a dialog', async () => {
+    const { addPurchase, openPurchase } = createSaleScenario();
+    await openPurchase(addPurchase());
+
+    await press('Confirm payment');
+    await press(/^Confirm R\$\s100\.00$/);
+
+    expect(screen.getByText('Payment confirmed')).toBeOnTheScreen();
+  });
+
+  test('a representative is told that the owner confirms', async () => {
+    const { addPurchase, addMember, openPurchase } = createSaleScenario();
+
+    await openPurchase(addPurchase(), addMember(['purchases']));
+
+    expect(screen.getByText('The owner confirms it once the money is in.')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: /Confirm|Mark/ })).toBeNull();
+  });
+
+  test('a refund says what was spent, before and after', async () => {
+    const { state, owner, addPurchase, openPurchase } = createSaleScenario();
+    const purchase = addPurchase({ isConfirmed: true });
+    debitVoucher(state, state.vouchers[0], { amountCents: 3000, actorUserId: owner.userId });
+    await openPurchase(purchase);
+
+    await press('Mark as refunded');
+    expect(
+      screen.getByText(/voucher will be cancelled\. The customer has already spent R\$\s30\.00/),
+    ).toBeOnTheScreen();
+    await press(/^Mark R\$\s100\.00 as refunded$/);
+
+    expect(screen.getByText(/Cancelled · R\$\s30\.00 spent/)).toBeOnTheScreen();
+  });
+});
+
+describe('Pix settings', () => {
+  async function openSettings(settings) {
+    const { owner, device, launchApp } = createSaleScenario();
+    device.intercept('GET /business/pix', () => respondWithJson(settings)());
+    await launchApp('/business/pix', owner);
+    return device;
+  }
+
+  test('saving shows the key as the server stored it', async () => {
+    const settings = { ...EMPTY_PIX_SETTINGS };
+    const device = await openSettings(settings);
+    device.intercept('PUT /business/pix', () => respondWithJson(Object.assign(settings, PIX_SETTINGS))());
+    await typeText('Pix key', ' Pix@Example.com');
+    await typeText('City', 'Recife');
+
+    await press('Save');
+
+    expect(screen.getByText('pix@example.com')).toBeOnTheScreen();
+    expect(screen.getByText(/^Saved\./)).toBeOnTheScreen();
+  });
+
+  test('a refused key is explained and stays typed', async () => {
+    const device = await openSettings(PIX_SETTINGS);
+    device.intercept(
+      'PUT /business/pix',
+      respondWithError('invalid_request', { field: 'pixKey', reason: 'ambiguous_pix_key' }),
+    );
+    await typeText('Pix key', '51998259765');
+
+    await press('Save');
+
+    expect(screen.getByText(/That could be a CPF or a mobile number/)).toBeOnTheScreen();
+    expect(screen.getByDisplayValue('51998259765')).toBeOnTheScreen();
+  });
+
+  test('removing the key asks first', async () => {
+    const device = await openSettings(PIX_SETTINGS);
+
+    await press('Remove key');
+
+    expect(screen.getByText('Remove the Pix key?')).toBeOnTheScreen();
+    expect(device.requests).not.toContain('DELETE /business/pix');
+  });
+});
