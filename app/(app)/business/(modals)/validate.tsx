@@ -1,3 +1,44 @@
-export default function EmptyScreen(): null {
-  return null;
+import { Stack } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { AmountStep } from '@/components/redemption/AmountStep';
+import { CodeStep } from '@/components/redemption/CodeStep';
+import { ReceiptStep } from '@/components/redemption/ReceiptStep';
+import { RefusalStep } from '@/components/redemption/RefusalStep';
+import { ScanStep } from '@/components/redemption/ScanStep';
+import { UnknownOutcomeStep } from '@/components/redemption/UnknownOutcomeStep';
+import type { Step } from '@/hooks/redemption/steps';
+import { useCameraPermission } from '@/hooks/redemption/useCameraPermission';
+import { usePendingDebit } from '@/hooks/redemption/usePendingDebit';
+
+export default function ValidateScreen(): ReactElement {
+  const { pendingDebit } = usePendingDebit();
+  // A debit of unknown outcome is resolved before the next one can start.
+  const [step, setStep] = useState<Step>(pendingDebit ? { name: 'unknown', debit: pendingDebit } : { name: 'scan' });
+  const permission = useCameraPermission();
+  const [isTorchOn, setIsTorchOn] = useState(false);
+
+  function renderStep(): ReactElement {
+    switch (step.name) {
+      case 'scan':
+        return <ScanStep permission={permission} isTorchOn={isTorchOn} onToggleTorch={() => setIsTorchOn(!isTorchOn)} onStepChange={setStep} />;
+      case 'code':
+        return <CodeStep onStepChange={setStep} />;
+      case 'amount':
+        return <AmountStep credential={step.credential} voucher={step.voucher} onStepChange={setStep} />;
+      case 'receipt':
+        return <ReceiptStep receipt={step.receipt} onStepChange={setStep} />;
+      case 'refusal':
+        return <RefusalStep error={step.error} onStepChange={setStep} />;
+      case 'unknown':
+        return <UnknownOutcomeStep debit={step.debit} onStepChange={setStep} />;
+    }
+  }
+
+  return (
+    <>
+      {/* A swipe on the keypad must not close the screen in the middle of a debit. */}
+      <Stack.Screen options={{ gestureEnabled: step.name !== 'amount' }} />
+      {renderStep()}
+    </>
+  );
 }
