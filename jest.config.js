@@ -17,6 +17,8 @@ function createProject(platform, testMatch) {
   return {
     preset: `jest-expo/${platform}`,
     testMatch,
+    // Legend State saves in a microtask, and stops saving for good if a timer reset discards one.
+    fakeTimers: { doNotFake: ['queueMicrotask'] },
     resolver: 'react-native-worklets/jest/resolver.js',
     setupFilesAfterEnv: ['<rootDir>/test/support/setup.tsx'],
     moduleNameMapper: { '\\.css$': '<rootDir>/test/support/emptyModule.js', '^@/(.*)$': '<rootDir>/$1' },

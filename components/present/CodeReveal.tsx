@@ -16,9 +16,18 @@ export function CodeReveal({ code }: { code: string | null }): ReactElement {
       <AppText size="xs" className="text-center" style={{ color: textMuted }}>
         {t('present.codeHint')}
       </AppText>
-      <Pressable role="button" onPress={() => setIsRevealed(!isRevealed)} className="min-h-11 flex-row items-center gap-2 px-3 active:opacity-60">
+      <Pressable
+        role="button"
+        onPress={() => setIsRevealed(!isRevealed)}
+        className="min-h-11 flex-row items-center gap-2 px-3 active:opacity-60"
+      >
         {isRevealed && code ? (
-          <AppText aria-label={[...code].join(' ')} size="xl" weight="bold" style={{ color: text, letterSpacing: 3 }}>
+          <AppText
+            aria-label={[...code].join(' ')}
+            size="xl"
+            weight="bold"
+            style={{ color: text, letterSpacing: 3 }}
+          >
             {`${code.slice(0, 4)} ${code.slice(4)}`}
           </AppText>
         ) : (

@@ -17,7 +17,11 @@ export function CustomerReceipt({ debit, voucher }: { debit: Transaction; vouche
   ];
   return (
     <Screen footer={<Button label={t('common.done')} onPress={navigateBack} />}>
-      <ResultSummary outcome="success" title={t('present.receipt.title')} amountText={formatMoney(debit.amountCents)} />
+      <ResultSummary
+        outcome="success"
+        title={t('present.receipt.title')}
+        amountText={formatMoney(debit.amountCents)}
+      />
       <DebitDetails transaction={debit} voucher={voucher} firstRows={firstRows} />
     </Screen>
   );

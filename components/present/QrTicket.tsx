@@ -23,7 +23,11 @@ function UnavailableMessage({ error }: { error: unknown }): ReactElement {
   useAnnouncement(message);
   return (
     <>
-      <Icon name={isOffline ? 'cloud-offline-outline' : 'alert-circle-outline'} size={48} customColor={textMuted} />
+      <Icon
+        name={isOffline ? 'cloud-offline-outline' : 'alert-circle-outline'}
+        size={48}
+        customColor={textMuted}
+      />
       <AppText role="alert" weight="semibold" className="text-center" style={{ color: text }}>
         {message}
       </AppText>
@@ -37,7 +41,13 @@ function UnavailableMessage({ error }: { error: unknown }): ReactElement {
 }
 
 /** White in both themes, so that scanners read it. */
-export function QrTicket({ presentation, notchColor }: { presentation: Presentation; notchColor: string }): ReactElement {
+export function QrTicket({
+  presentation,
+  notchColor,
+}: {
+  presentation: Presentation;
+  notchColor: string;
+}): ReactElement {
   const { t } = useTranslation();
   const { width, height } = useWindowDimensions();
   const { displayedToken, error, code, refreshToken } = presentation;
@@ -54,7 +64,11 @@ export function QrTicket({ presentation, notchColor }: { presentation: Presentat
           </>
         ) : (
           <View className="items-center gap-2 p-6">
-            {isUnavailable ? <UnavailableMessage error={error} /> : <ActivityIndicator aria-label={t('common.loading')} size="large" color={textMuted} />}
+            {isUnavailable ? (
+              <UnavailableMessage error={error} />
+            ) : (
+              <ActivityIndicator aria-label={t('common.loading')} size="large" color={textMuted} />
+            )}
           </View>
         )}
       </View>

@@ -15,11 +15,15 @@ interface AmountFieldsProps {
 }
 
 /** What the debit would leave: the rest of the bill, and the balance kept or lost. */
-function useConsequenceText({ balanceCents, rules }: Voucher, { amountCents, billCents, maxAmountCents }: AmountEntry): string {
+function useConsequenceText(
+  { balanceCents, rules }: Voucher,
+  { amountCents, billCents, maxAmountCents }: AmountEntry,
+): string {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
   if (amountCents === 0) return '';
-  if (amountCents > maxAmountCents) return t('validate.amount.limit', { amount: formatMoney(maxAmountCents) });
+  if (amountCents > maxAmountCents)
+    return t('validate.amount.limit', { amount: formatMoney(maxAmountCents) });
 
   const remainderCents = balanceCents - amountCents;
   const remainderKey = rules.singleUse && remainderCents > 0 ? 'loses' : 'keeps';
@@ -60,7 +64,13 @@ export function AmountFields({ voucher, entry, errorMessage, isCompact }: Amount
           onPress={() => selectField('amount')}
           className={`min-h-11 justify-center border-b-2 px-2 active:opacity-70 ${hasBill && activeField === 'amount' ? 'border-text' : 'border-transparent'}`}
         >
-          <AppText size={isCompact ? '2xl' : '3xl'} weight="bold" color={amountCents === 0 ? 'textMuted' : 'text'} numberOfLines={1} adjustsFontSizeToFit>
+          <AppText
+            size={isCompact ? '2xl' : '3xl'}
+            weight="bold"
+            color={amountCents === 0 ? 'textMuted' : 'text'}
+            numberOfLines={1}
+            adjustsFontSizeToFit
+          >
             {formatMoney(amountCents)}
           </AppText>
         </Pressable>

@@ -18,7 +18,11 @@ import { ScannedVoucher } from './ScannedVoucher';
 /** Below this height the keypad shrinks, so that the voucher stays in view. */
 const MIN_REGULAR_HEIGHT = 780;
 
-export function AmountStep({ credential, voucher, onStepChange }: StepProps & { credential: Credential; voucher: BusinessVoucher }): ReactElement {
+export function AmountStep({
+  credential,
+  voucher,
+  onStepChange,
+}: StepProps & { credential: Credential; voucher: BusinessVoucher }): ReactElement {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
   const isOnline = useIsOnline();
@@ -41,7 +45,9 @@ export function AmountStep({ credential, voucher, onStepChange }: StepProps & { 
 
   function getSubmitLabel(): string {
     if (billCents === 0) return t('validate.amount.enterBill');
-    return amountCents === 0 ? t('validate.amount.enterAmount') : t('validate.amount.submit', { amount: formatMoney(amountCents) });
+    return amountCents === 0
+      ? t('validate.amount.enterAmount')
+      : t('validate.amount.submit', { amount: formatMoney(amountCents) });
   }
 
   const isMaximumOffered = maxAmountCents > 0 && amountCents !== maxAmountCents;
@@ -50,7 +56,12 @@ export function AmountStep({ credential, voucher, onStepChange }: StepProps & { 
       header={<Header title={t('validate.amount.title')} onNavigate={returnToScanner} />}
       footer={
         <>
-          <AmountFields voucher={voucher} entry={entry} isCompact={isCompact} errorMessage={isOnline ? debit.errorMessage : t('common.offline')} />
+          <AmountFields
+            voucher={voucher}
+            entry={entry}
+            isCompact={isCompact}
+            errorMessage={isOnline ? debit.errorMessage : t('common.offline')}
+          />
           <Keypad isCompact={isCompact} onEdit={(edit) => changeEntry(() => entry.editActiveField(edit))} />
           <View className="flex-row gap-2">
             {isMaximumOffered && (

@@ -11,7 +11,12 @@ import type { StepProps } from '@/hooks/redemption/steps';
 import { usePreview } from '@/hooks/redemption/usePreview';
 import { useBackHandler } from '@/hooks/useBackHandler';
 
-const CODE_STYLE = { fontFamily: FONT_FAMILIES.semibold, fontSize: FONT_SIZES.xl.fontSize, letterSpacing: 3, textAlign: 'center' } as const;
+const CODE_STYLE = {
+  fontFamily: FONT_FAMILIES.semibold,
+  fontSize: FONT_SIZES.xl.fontSize,
+  letterSpacing: 3,
+  textAlign: 'center',
+} as const;
 
 function normalizeCode(text: string): string {
   return text.replace(/[^0-9a-z]/gi, '').toUpperCase();

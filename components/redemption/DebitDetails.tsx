@@ -24,9 +24,16 @@ export function DebitDetails({ transaction, voucher, firstRows }: DebitDetailsPr
       {firstRows.map((row) => (
         <DetailRow key={row.label} {...row} />
       ))}
-      {billCents !== null && <DetailRow label={t('validate.receipt.leftToPay')} value={formatMoney(billCents - amountCents)} />}
-      {remainderCents > 0 && <DetailRow label={t('validate.receipt.remainder')} value={formatMoney(remainderCents)} />}
-      <DetailRow label={t('validate.receipt.newBalance')} value={formatMoney(balanceAfterCents - remainderCents)} />
+      {billCents !== null && (
+        <DetailRow label={t('validate.receipt.leftToPay')} value={formatMoney(billCents - amountCents)} />
+      )}
+      {remainderCents > 0 && (
+        <DetailRow label={t('validate.receipt.remainder')} value={formatMoney(remainderCents)} />
+      )}
+      <DetailRow
+        label={t('validate.receipt.newBalance')}
+        value={formatMoney(balanceAfterCents - remainderCents)}
+      />
       <DetailRow label={t('validate.receipt.when')} value={formatInstant(createdAt)} />
     </RowGroup>
   );

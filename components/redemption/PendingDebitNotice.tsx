@@ -19,11 +19,19 @@ function DebitOutcomeBanner({ debit, onDismiss }: { debit: PendingDebit; onDismi
   const action = useHasPermission('validate')
     ? { label: t('validate.notice.open'), onPress: () => router.navigate('/business/validate') }
     : { label: t('common.close'), onPress: onDismiss };
-  return <Banner tone={OUTCOME_TONES[status]} message={t(`validate.notice.${status}`, { amount })} trailing={<Button variant="secondary" isCompact {...action} />} />;
+  return (
+    <Banner
+      tone={OUTCOME_TONES[status]}
+      message={t(`validate.notice.${status}`, { amount })}
+      trailing={<Button variant="secondary" isCompact {...action} />}
+    />
+  );
 }
 
 /** Shows the outcome of a debit that got no answer, also after a restart. */
 export function PendingDebitNotice(): ReactElement | null {
   const { pendingDebit, removePendingDebit } = usePendingDebit();
-  return useIsFocused() && pendingDebit ? <DebitOutcomeBanner debit={pendingDebit} onDismiss={removePendingDebit} /> : null;
+  return useIsFocused() && pendingDebit ? (
+    <DebitOutcomeBanner debit={pendingDebit} onDismiss={removePendingDebit} />
+  ) : null;
 }

@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ReversalSheet } from '@/components/transactions/ReversalSheet';
+import { formatMaskedCode, getCustomerName } from '@/components/transactions/transactionTexts';
 import { Button } from '@/components/ui/Button';
 import { ResultSummary } from '@/components/ui/ResultSummary';
 import { Screen } from '@/components/ui/Screen';
@@ -11,7 +12,10 @@ import type { Receipt } from '@/types/api';
 import { DebitDetails } from './DebitDetails';
 import { ResultActions } from './ResultActions';
 
-export function ReceiptStep({ receipt: { transaction, voucher }, onStepChange }: StepProps & { receipt: Receipt }): ReactElement {
+export function ReceiptStep({
+  receipt: { transaction, voucher },
+  onStepChange,
+}: StepProps & { receipt: Receipt }): ReactElement {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
   const [isReversing, setIsReversing] = useState(false);
@@ -27,8 +31,8 @@ export function ReceiptStep({ receipt: { transaction, voucher }, onStepChange }:
   }
 
   const firstRows = [
-    { label: t('validate.receipt.customer'), value: voucher.customer.displayName ?? t('common.erasedUser') },
-    { label: t('validate.receipt.voucher'), value: `${voucher.campaignName} · ••••${voucher.codeLastFour}` },
+    { label: t('validate.receipt.customer'), value: getCustomerName(t, voucher.customer) },
+    { label: t('validate.receipt.voucher'), value: `${voucher.campaignName} · ${formatMaskedCode(voucher)}` },
   ];
   return (
     <Screen footer={<ResultActions scanLabel={t('validate.receipt.scanNext')} onStepChange={onStepChange} />}>
@@ -38,9 +42,25 @@ export function ReceiptStep({ receipt: { transaction, voucher }, onStepChange }:
         title={t(isUndone ? 'validate.receipt.reversedTitle' : 'validate.receipt.title')}
         amountText={formatMoney(transaction.amountCents)}
       />
-      {!transaction.isReversed && <DebitDetails transaction={transaction} voucher={voucher} firstRows={firstRows} />}
-      {transaction.canReverse && <Button variant="text" isCompact icon="arrow-undo-outline" label={t('validate.receipt.undo')} onPress={() => setIsReversing(true)} />}
-      {isReversing && <ReversalSheet transaction={transaction} onReversed={showReversal} onClose={() => setIsReversing(false)} />}
+      {!transaction.isReversed && (
+        <DebitDetails transaction={transaction} voucher={voucher} firstRows={firstRows} />
+      )}
+      {transaction.canReverse && (
+        <Button
+          variant="text"
+          isCompact
+          icon="arrow-undo-outline"
+          label={t('validate.receipt.undo')}
+          onPress={() => setIsReversing(true)}
+        />
+      )}
+      {isReversing && (
+        <ReversalSheet
+          transaction={transaction}
+          onReversed={showReversal}
+          onClose={() => setIsReversing(false)}
+        />
+      )}
     </Screen>
   );
 }

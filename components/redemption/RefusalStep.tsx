@@ -10,9 +10,15 @@ import { ResultActions } from './ResultActions';
 export function RefusalStep({ error, onStepChange }: StepProps & { error: unknown }): ReactElement {
   const { t } = useTranslation();
   return (
-    <Screen footer={<ResultActions scanLabel={t('validate.refusal.scanAgain')} onStepChange={onStepChange} />}>
+    <Screen
+      footer={<ResultActions scanLabel={t('validate.refusal.scanAgain')} onStepChange={onStepChange} />}
+    >
       <View className="grow justify-center">
-        <ResultSummary outcome="failure" title={getErrorMessage(t, error)} message={t('validate.refusal.message')} />
+        <ResultSummary
+          outcome="failure"
+          title={getErrorMessage(t, error)}
+          message={t('validate.refusal.message')}
+        />
       </View>
     </Screen>
   );

@@ -27,7 +27,12 @@ interface ScanStepProps extends StepProps {
   onToggleTorch(): void;
 }
 
-export function ScanStep({ permission, isTorchOn, onToggleTorch, onStepChange }: ScanStepProps): ReactElement {
+export function ScanStep({
+  permission,
+  isTorchOn,
+  onToggleTorch,
+  onStepChange,
+}: ScanStepProps): ReactElement {
   const { t } = useTranslation();
   const { camera, haptics } = useServices();
   const isOnline = useIsOnline();
@@ -50,7 +55,11 @@ export function ScanStep({ permission, isTorchOn, onToggleTorch, onStepChange }:
   const footer = (
     <>
       <SubmitStatus errorMessage={undefined} />
-      <Button icon="keypad-outline" label={t('validate.scanner.enterCode')} onPress={() => onStepChange({ name: 'code' })} />
+      <Button
+        icon="keypad-outline"
+        label={t('validate.scanner.enterCode')}
+        onPress={() => onStepChange({ name: 'code' })}
+      />
     </>
   );
 
@@ -62,7 +71,12 @@ export function ScanStep({ permission, isTorchOn, onToggleTorch, onStepChange }:
     };
     return (
       <Screen header={<Header {...headerProps} />} footer={footer}>
-        <EmptyState icon="camera-outline" title={t(`validate.scanner.${cause}Title`)} message={t(`validate.scanner.${cause}Message`)} action={{ ...actions[cause], variant: 'secondary' }} />
+        <EmptyState
+          icon="camera-outline"
+          title={t(`validate.scanner.${cause}Title`)}
+          message={t(`validate.scanner.${cause}Message`)}
+          action={{ ...actions[cause], variant: 'secondary' }}
+        />
       </Screen>
     );
   }
@@ -70,10 +84,25 @@ export function ScanStep({ permission, isTorchOn, onToggleTorch, onStepChange }:
   return (
     <View className="flex-1" style={{ backgroundColor: BACKGROUND_COLOR }}>
       <ScreenStatusBar backgroundColor={BACKGROUND_COLOR} />
-      {permission === 'granted' && isScreenActive && <camera.Scanner isTorchOn={isTorchOn} onScan={handleScan} onError={() => setHasCameraFailed(true)} />}
-      <LinearGradient colors={[SCRIM, SCRIM, 'transparent', 'transparent', SCRIM]} locations={[0, 0.14, 0.3, 0.7, 1]} style={StyleSheet.absoluteFill} />
-      <ListScreen backgroundColor="transparent" header={<Header {...headerProps} customColor={WHITE} />} footer={footer}>
-        <Viewfinder message={t(`validate.scanner.${preview.isSubmitting ? 'checking' : hint}`)} isBusy={preview.isSubmitting} isTorchOn={isTorchOn} onToggleTorch={onToggleTorch} />
+      {permission === 'granted' && isScreenActive && (
+        <camera.Scanner isTorchOn={isTorchOn} onScan={handleScan} onError={() => setHasCameraFailed(true)} />
+      )}
+      <LinearGradient
+        colors={[SCRIM, SCRIM, 'transparent', 'transparent', SCRIM]}
+        locations={[0, 0.14, 0.3, 0.7, 1]}
+        style={StyleSheet.absoluteFill}
+      />
+      <ListScreen
+        backgroundColor="transparent"
+        header={<Header {...headerProps} customColor={WHITE} />}
+        footer={footer}
+      >
+        <Viewfinder
+          message={t(`validate.scanner.${preview.isSubmitting ? 'checking' : hint}`)}
+          isBusy={preview.isSubmitting}
+          isTorchOn={isTorchOn}
+          onToggleTorch={onToggleTorch}
+        />
       </ListScreen>
     </View>
   );

@@ -17,7 +17,10 @@ import { getErrorMessage } from '@/translation/getErrorMessage';
 import { ReceiptStep } from './ReceiptStep';
 
 /** A debit that got no answer. It is sent again only on the cashier's tap: the customer may have paid another way. */
-export function UnknownOutcomeStep({ debit, onStepChange }: StepProps & { debit: PendingDebit }): ReactElement {
+export function UnknownOutcomeStep({
+  debit,
+  onStepChange,
+}: StepProps & { debit: PendingDebit }): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
   const amount = useFormatters().formatMoney(debit.request.amountCents);
@@ -30,7 +33,8 @@ export function UnknownOutcomeStep({ debit, onStepChange }: StepProps & { debit:
     onStepChange({ name: 'scan' });
   }
 
-  if (outcome.status === 'debited') return <ReceiptStep receipt={outcome.receipt} onStepChange={onStepChange} />;
+  if (outcome.status === 'debited')
+    return <ReceiptStep receipt={outcome.receipt} onStepChange={onStepChange} />;
 
   if (outcome.status === 'notDebited') {
     return (
@@ -38,22 +42,43 @@ export function UnknownOutcomeStep({ debit, onStepChange }: StepProps & { debit:
         footer={
           <>
             <SubmitStatus errorMessage={undefined} />
-            <Button label={t('validate.unknown.resend', { amount })} isLoading={resend.isSubmitting} onPress={() => resend.submit(debit.request)} />
-            <Button variant="secondary" isCompact label={t('validate.unknown.discard')} isDisabled={resend.isSubmitting} onPress={discardDebit} />
+            <Button
+              label={t('validate.unknown.resend', { amount })}
+              isLoading={resend.isSubmitting}
+              onPress={() => resend.submit(debit.request)}
+            />
+            <Button
+              variant="secondary"
+              isCompact
+              label={t('validate.unknown.discard')}
+              isDisabled={resend.isSubmitting}
+              onPress={discardDebit}
+            />
           </>
         }
       >
         <View className="grow justify-center">
-          <ResultSummary outcome="failure" title={t('validate.unknown.notDebitedTitle')} message={t('validate.unknown.notDebitedMessage', { amount })} />
+          <ResultSummary
+            outcome="failure"
+            title={t('validate.unknown.notDebitedTitle')}
+            message={t('validate.unknown.notDebitedMessage', { amount })}
+          />
         </View>
       </Screen>
     );
   }
 
   return (
-    <Screen header={<Header navigation="close" />} footer={<SubmitStatus errorMessage={error === undefined ? undefined : getErrorMessage(t, error)} />}>
+    <Screen
+      header={<Header navigation="close" />}
+      footer={<SubmitStatus errorMessage={error === undefined ? undefined : getErrorMessage(t, error)} />}
+    >
       <View className="grow justify-center gap-5">
-        <ResultSummary outcome="pending" title={t('validate.unknown.title')} message={t('validate.unknown.message', { amount })} />
+        <ResultSummary
+          outcome="pending"
+          title={t('validate.unknown.title')}
+          message={t('validate.unknown.message', { amount })}
+        />
         <ActivityIndicator aria-hidden color={colors.textMuted} />
       </View>
     </Screen>

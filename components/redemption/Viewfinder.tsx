@@ -7,7 +7,8 @@ import { Icon } from '@/components/ui/Icon';
 import { SCRIM, THEMES } from '@/constants/tokens';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 
-const CORNERS_PATH = 'M2 24V12A10 10 0 0 1 12 2h12M76 2h12a10 10 0 0 1 10 10v12M98 76v12a10 10 0 0 1-10 10H76M24 98H12A10 10 0 0 1 2 88V76';
+const CORNERS_PATH =
+  'M2 24V12A10 10 0 0 1 12 2h12M76 2h12a10 10 0 0 1 10 10v12M98 76v12a10 10 0 0 1-10 10H76M24 98H12A10 10 0 0 1 2 88V76';
 const { primary } = THEMES.dark;
 
 interface ViewfinderProps {
@@ -44,7 +45,11 @@ export function Viewfinder({ message, isBusy, isTorchOn, onToggleTorch }: Viewfi
         onPress={onToggleTorch}
         className={`size-[52px] items-center justify-center rounded-full active:opacity-70 ${isTorchOn ? 'bg-primary' : 'bg-inverse-divider'}`}
       >
-        <Icon name={isTorchOn ? 'flashlight' : 'flashlight-outline'} size={24} color={isTorchOn ? 'onPrimary' : 'onInverse'} />
+        <Icon
+          name={isTorchOn ? 'flashlight' : 'flashlight-outline'}
+          size={24}
+          color={isTorchOn ? 'onPrimary' : 'onInverse'}
+        />
       </Pressable>
     </View>
   );

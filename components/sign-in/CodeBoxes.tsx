@@ -1,4 +1,4 @@
-import type { ReactElement, Ref } from 'react';
+import type { ReactElement, RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OtpInput, type OtpInputRef } from 'react-native-otp-entry';
 import { FONT_FAMILIES, FONT_SIZES, RADII } from '@/constants/tokens';
@@ -10,7 +10,7 @@ interface CodeBoxesProps {
   hasError: boolean;
   onChange(code: string): void;
   onFilled(code: string): void;
-  ref: Ref<OtpInputRef>;
+  ref: RefObject<OtpInputRef | null>;
 }
 
 export function CodeBoxes({ hasError, onChange, onFilled, ref }: CodeBoxesProps): ReactElement {
@@ -24,7 +24,12 @@ export function CodeBoxes({ hasError, onChange, onFilled, ref }: CodeBoxesProps)
       focusColor={colors.text}
       onTextChange={onChange}
       onFilled={onFilled}
-      textInputProps={{ 'aria-label': t('signIn.code.label') }}
+      textInputProps={{
+        'aria-label': t('signIn.code.label'),
+        // The library would refuse a paste that holds a space, and cut one with words around the code.
+        maxLength: undefined,
+        onChangeText: (text) => ref.current?.setValue(text.replace(/\D/g, '')),
+      }}
       textProps={{ maxFontSizeMultiplier: 1.2 }}
       theme={{
         containerStyle: { gap: 8 },

@@ -26,7 +26,10 @@ interface PresentTokenOptions {
   onCreated(createdAt: number): void;
 }
 
-export function usePresentToken(voucherId: string, { isEnabled, onCreated }: PresentTokenOptions): PresentTokenState {
+export function usePresentToken(
+  voucherId: string,
+  { isEnabled, onCreated }: PresentTokenOptions,
+): PresentTokenState {
   const api = useApi();
   const [displayedToken, setDisplayedToken] = useState<DisplayedToken | null>(null);
   const [error, setError] = useState<unknown>();
@@ -41,7 +44,9 @@ export function usePresentToken(voucherId: string, { isEnabled, onCreated }: Pre
     async function requestToken(): Promise<void> {
       const requestedAt = Date.now();
       try {
-        const { token, expiresAt, expiresInSeconds } = await api.POST('/present-token', { body: { voucherId } }).then(getData);
+        const { token, expiresAt, expiresInSeconds } = await api
+          .POST('/present-token', { body: { voucherId } })
+          .then(getData);
         if (isStopped) return;
         const deadline = requestedAt + expiresInSeconds * 1000;
         setDisplayedToken({ token, deadline, lifetimeSeconds: expiresInSeconds });

@@ -36,7 +36,8 @@ export function usePresentation(voucherId: string): Presentation {
 
   const [presentedAt, setPresentedAt] = useState<number | null>(null);
   const debit = liveVoucher?.transactions.find(
-    ({ type, isReversed, createdAt }) => type === 'redeem' && !isReversed && presentedAt !== null && Date.parse(createdAt) >= presentedAt,
+    ({ type, isReversed, createdAt }) =>
+      type === 'redeem' && !isReversed && presentedAt !== null && Date.parse(createdAt) >= presentedAt,
   );
   const unavailableReason = liveVoucher?.unavailableReason;
 

@@ -22,7 +22,11 @@ export function useAmountEntry({ balanceCents, rules }: Voucher): AmountEntry {
   const [activeField, setActiveField] = useState<EntryField>(isBillRequired ? 'bill' : 'amount');
   const [billCents, setBillCents] = useState(0);
   const [typedAmountCents, setTypedAmountCents] = useState<number | null>(isBillRequired ? null : 0);
-  const maxAmountCents = Math.min(balanceCents, rules.maxPerUseCents ?? Infinity, isBillRequired ? billCents : Infinity);
+  const maxAmountCents = Math.min(
+    balanceCents,
+    rules.maxPerUseCents ?? Infinity,
+    isBillRequired ? billCents : Infinity,
+  );
 
   return {
     billCents: isBillRequired ? billCents : undefined,

@@ -8,11 +8,21 @@ import { usePendingDebit } from './usePendingDebit';
 
 /** The token stays valid after these, so the cashier corrects the amount without a new scan. */
 function isCorrectable(error: unknown): boolean {
-  return hasErrorCode(error, 'amount_exceeds_balance', 'amount_exceeds_max_per_use', 'amount_exceeds_bill', 'bill_required', 'bill_below_min_spend');
+  return hasErrorCode(
+    error,
+    'amount_exceeds_balance',
+    'amount_exceeds_max_per_use',
+    'amount_exceeds_bill',
+    'bill_required',
+    'bill_below_min_spend',
+  );
 }
 
 /** Sends one debit. `previousKey` is the idempotency key of an attempt that is being repeated. */
-export function useDebit(onStepChange: (step: Step) => void, previousKey?: string): Submission<RedemptionRequestInput> {
+export function useDebit(
+  onStepChange: (step: Step) => void,
+  previousKey?: string,
+): Submission<RedemptionRequestInput> {
   const isOnline = useIsOnline();
   const { savePendingDebit, removePendingDebit } = usePendingDebit();
 
@@ -24,7 +34,10 @@ export function useDebit(onStepChange: (step: Step) => void, previousKey?: strin
     savePendingDebit(debit);
     try {
       const params = { header: { 'idempotency-key': debit.idempotencyKey } };
-      onStepChange({ name: 'receipt', receipt: await api.POST('/redeem', { params, body: request }).then(getData) });
+      onStepChange({
+        name: 'receipt',
+        receipt: await api.POST('/redeem', { params, body: request }).then(getData),
+      });
     } catch (error) {
       if (isOutcomeUnknown(error)) return onStepChange({ name: 'unknown', debit });
       removePendingDebit();

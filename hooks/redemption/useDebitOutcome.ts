@@ -11,7 +11,10 @@ const SETTLE_TIME_MS = REQUEST_TIMEOUT_MS + 5000;
 export type DebitOutcome = { status: 'unknown' | 'notDebited' } | { status: 'debited'; receipt: Receipt };
 
 /** Looks the debit's idempotency key up until the screen closes. It never sends the debit. */
-export function useDebitOutcome({ idempotencyKey, sentAt }: PendingDebit): { outcome: DebitOutcome; error: unknown } {
+export function useDebitOutcome({ idempotencyKey, sentAt }: PendingDebit): {
+  outcome: DebitOutcome;
+  error: unknown;
+} {
   const { data, error } = useQuery<DebitOutcome>({
     key: `debit:${idempotencyKey}:${sentAt}`,
     pollIntervalMs: POLL_INTERVAL_MS,
@@ -19,7 +22,9 @@ export function useDebitOutcome({ idempotencyKey, sentAt }: PendingDebit): { out
       // Absolute, because the phone's clock may have been set back since.
       const isSettled = Math.abs(Date.now() - sentAt) >= SETTLE_TIME_MS;
       try {
-        const receipt = await api.GET('/redeem/{idempotencyKey}', { params: { path: { idempotencyKey } } }).then(getData);
+        const receipt = await api
+          .GET('/redeem/{idempotencyKey}', { params: { path: { idempotencyKey } } })
+          .then(getData);
         return { status: 'debited', receipt };
       } catch (lookupError) {
         if (!hasErrorCode(lookupError, 'not_found')) throw lookupError;

@@ -9,7 +9,8 @@ async function presentVoucher(voucherFields) {
   const scenario = createScenario();
   const voucher = scenario.issueVoucher(voucherFields);
   const app = await scenario.launchApp(`/present/${voucher.id}`, scenario.customer);
-  const debit = (amountCents) => debitVoucher(scenario.state, voucher, { amountCents, actorUserId: scenario.owner.userId });
+  const debit = (amountCents) =>
+    debitVoucher(scenario.state, voucher, { amountCents, actorUserId: scenario.owner.userId });
   return { ...scenario, ...app, voucher, debit };
 }
 
@@ -24,7 +25,10 @@ test('the countdown starts at the lifetime that the server gave', async () => {
 test('a phone clock that is an hour fast does not change the countdown', async () => {
   const { customer, device, issueVoucher, launchApp } = createScenario();
   const expiresAt = new Date(Date.now() - 3_540_000).toISOString();
-  device.intercept('POST /present-token', () => new Response(JSON.stringify({ token: 'token', expiresAt, expiresInSeconds: 60 })));
+  device.intercept(
+    'POST /present-token',
+    () => new Response(JSON.stringify({ token: 'token', expiresAt, expiresInSeconds: 60 })),
+  );
 
   await launchApp(`/present/${issueVoucher().id}`, customer);
 

@@ -13,14 +13,23 @@ import { usePendingDebit } from '@/hooks/redemption/usePendingDebit';
 export default function ValidateScreen(): ReactElement {
   const { pendingDebit } = usePendingDebit();
   // A debit of unknown outcome is resolved before the next one can start.
-  const [step, setStep] = useState<Step>(pendingDebit ? { name: 'unknown', debit: pendingDebit } : { name: 'scan' });
+  const [step, setStep] = useState<Step>(
+    pendingDebit ? { name: 'unknown', debit: pendingDebit } : { name: 'scan' },
+  );
   const permission = useCameraPermission();
   const [isTorchOn, setIsTorchOn] = useState(false);
 
   function renderStep(): ReactElement {
     switch (step.name) {
       case 'scan':
-        return <ScanStep permission={permission} isTorchOn={isTorchOn} onToggleTorch={() => setIsTorchOn(!isTorchOn)} onStepChange={setStep} />;
+        return (
+          <ScanStep
+            permission={permission}
+            isTorchOn={isTorchOn}
+            onToggleTorch={() => setIsTorchOn(!isTorchOn)}
+            onStepChange={setStep}
+          />
+        );
       case 'code':
         return <CodeStep onStepChange={setStep} />;
       case 'amount':

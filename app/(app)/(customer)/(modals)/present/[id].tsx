@@ -32,7 +32,10 @@ export default function PresentScreen(): ReactElement {
   ];
 
   return (
-    <Screen backgroundColor={backgroundColor} header={<Header title={t('present.title')} navigation="close" customColor={textStyle.color} />}>
+    <Screen
+      backgroundColor={backgroundColor}
+      header={<Header title={t('present.title')} navigation="close" customColor={textStyle.color} />}
+    >
       <ScreenStatusBar backgroundColor={backgroundColor} />
       <View accessible className="min-h-[72px]">
         <AppText weight="semibold" numberOfLines={1} style={textStyle}>
