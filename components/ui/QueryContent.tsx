@@ -11,19 +11,25 @@ interface QueryContentProps<Data> {
   children(data: Data): ReactNode;
 }
 
-/** The loading, error, offline and filled states of one query. */
-export function QueryContent<Data>({ query, skeleton, children }: QueryContentProps<Data>): ReactElement {
-  if (query.data !== undefined) {
-    return (
-      <>
-        <StaleDataBanner query={query} />
-        {children(query.data)}
-      </>
-    );
-  }
+/** The loading, error and offline states of a query that has no data yet. */
+export function QueryPlaceholder({
+  query,
+  skeleton,
+}: Omit<QueryContentProps<unknown>, 'children'>): ReactElement {
   return query.error === undefined ? (
     <Skeleton>{skeleton}</Skeleton>
   ) : (
     <ErrorState error={query.error} onRetry={query.refresh} />
+  );
+}
+
+/** The loading, error, offline and filled states of one query. */
+export function QueryContent<Data>({ query, skeleton, children }: QueryContentProps<Data>): ReactElement {
+  if (query.data === undefined) return <QueryPlaceholder query={query} skeleton={skeleton} />;
+  return (
+    <>
+      <StaleDataBanner query={query} />
+      {children(query.data)}
+    </>
   );
 }

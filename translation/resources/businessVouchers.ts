@@ -9,7 +9,6 @@ export const businessVouchers = defineResources(
     allCampaigns: 'All campaigns',
     moreCampaigns: 'Show more campaigns',
     closedCampaign: 'Closed',
-    removeCampaignFilter: 'Remove the filter: {{name}}',
     selectedCampaign: 'One campaign',
     filters: { active: 'Active', used: 'Used up', expired: 'Expired', cancelled: 'Cancelled' },
     empty: 'No vouchers issued yet',
@@ -20,6 +19,7 @@ export const businessVouchers = defineResources(
     showAll: 'Show all vouchers',
     detail: {
       title: 'Voucher',
+      issued: 'Voucher issued to {{name}}',
       presentation: 'Customer can present it',
       presentationOn: 'Turn off to put this voucher on hold',
       presentationOff: 'On hold: neither the QR code nor the typed code works',
@@ -48,7 +48,6 @@ export const businessVouchers = defineResources(
     allCampaigns: 'Todas as campanhas',
     moreCampaigns: 'Ver mais campanhas',
     closedCampaign: 'Encerrada',
-    removeCampaignFilter: 'Remover o filtro: {{name}}',
     selectedCampaign: 'Uma campanha',
     filters: { active: 'Ativos', used: 'Usados', expired: 'Vencidos', cancelled: 'Cancelados' },
     empty: 'Nenhum vale emitido ainda',
@@ -59,6 +58,7 @@ export const businessVouchers = defineResources(
     showAll: 'Ver todos os vales',
     detail: {
       title: 'Vale',
+      issued: 'Vale emitido para {{name}}',
       presentation: 'Cliente pode apresentar',
       presentationOn: 'Desative para pausar este vale',
       presentationOff: 'Pausado: nem o QR code nem o código digitado funcionam',

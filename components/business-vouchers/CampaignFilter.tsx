@@ -1,0 +1,91 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { RowGroup } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { IconTile } from '@/components/ui/IconTile';
+import { OptionRow } from '@/components/ui/OptionRow';
+import { QueryContent } from '@/components/ui/QueryContent';
+import { Sheet } from '@/components/ui/Sheet';
+import { SkeletonRows } from '@/components/ui/Skeleton';
+import { getCategoryIcon } from '@/components/vouchers/categories';
+import { usePagedList } from '@/hooks/usePagedList';
+import { getData } from '@/services/api/client';
+
+interface CampaignFilterProps {
+  campaignId: string | undefined;
+  onChange(campaignId: string | undefined): void;
+}
+
+/** Names the campaign that the list is limited to, and opens a sheet to change it. */
+export function CampaignFilter({ campaignId, onChange }: CampaignFilterProps): ReactElement {
+  const { t } = useTranslation();
+  const [isOpen, setIsOpen] = useState(false);
+  const campaigns = usePagedList({
+    key: 'campaign-names',
+    fetchPage: (api, query) => api.GET('/campaigns/names', { params: { query } }).then(getData),
+  });
+  const selectedName = campaigns.data?.items.find(({ id }) => id === campaignId)?.name;
+  const valueText =
+    selectedName ?? t(campaignId ? 'businessVouchers.selectedCampaign' : 'businessVouchers.allCampaigns');
+  const color = campaignId ? 'primaryText' : 'textMuted';
+
+  function selectCampaign(nextCampaignId: string | undefined): void {
+    setIsOpen(false);
+    onChange(nextCampaignId);
+  }
+
+  return (
+    <>
+      <Pressable
+        role="button"
+        aria-label={`${t('businessVouchers.filterByCampaign')}: ${valueText}`}
+        onPress={() => setIsOpen(true)}
+        className="-my-2.5 min-h-11 max-w-full flex-row items-center gap-1.5 self-start active:opacity-60"
+      >
+        <Icon name={campaignId ? 'funnel' : 'funnel-outline'} size={15} color={color} />
+        <AppText size="sm" weight="semibold" color={color} numberOfLines={1} className="shrink">
+          {valueText}
+        </AppText>
+        <Icon name="chevron-down" size={16} color={color} />
+      </Pressable>
+      {isOpen && (
+        <Sheet title={t('businessVouchers.filterByCampaign')} onClose={() => setIsOpen(false)}>
+          <QueryContent query={campaigns} skeleton={<SkeletonRows rowCount={3} />}>
+            {({ items }) => (
+              <View role="radiogroup">
+                <RowGroup>
+                  <OptionRow
+                    icon="albums-outline"
+                    title={t('businessVouchers.allCampaigns')}
+                    isSelected={!campaignId}
+                    onSelect={() => selectCampaign(undefined)}
+                  />
+                  {items.map(({ id, name, category, color: campaignColor, status }) => (
+                    <OptionRow
+                      key={id}
+                      leading={<IconTile name={getCategoryIcon(category)} backgroundColor={campaignColor} />}
+                      title={name}
+                      subtitle={status === 'closed' ? t('businessVouchers.closedCampaign') : undefined}
+                      isSelected={id === campaignId}
+                      onSelect={() => selectCampaign(id)}
+                    />
+                  ))}
+                </RowGroup>
+              </View>
+            )}
+          </QueryContent>
+          {campaigns.data?.nextCursor ? (
+            <Button
+              variant="text"
+              label={t('businessVouchers.moreCampaigns')}
+              onPress={campaigns.loadNextPage}
+            />
+          ) : null}
+        </Sheet>
+      )}
+    </>
+  );
+}
