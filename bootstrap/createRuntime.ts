@@ -11,5 +11,9 @@ export function createRuntime(services: Services): Runtime {
   observe(getLocale, ({ value: locale }) => {
     if (locale !== i18n.language) void i18n.changeLanguage(locale);
   });
+  // Shared files hold personal data, so none outlives the session.
+  observe(() => {
+    if (store.session$.account.get() === null) services.files.deleteSharedFiles();
+  });
   return { services, store, i18n };
 }

@@ -2,10 +2,11 @@ import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { DialogContent } from '@/components/ui/Dialog';
 import { useConfirm } from '@/contexts/DialogContext';
 
 /** Asks before the user leaves unsaved edits. Call `allowLeaving` before navigating after a save. */
-export function useDiscardGuard(hasUnsavedEdits: boolean): { allowLeaving(): void } {
+export function useDiscardGuard(hasUnsavedEdits: boolean, dialog?: DialogContent): { allowLeaving(): void } {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const confirm = useConfirm();
@@ -20,6 +21,7 @@ export function useDiscardGuard(hasUnsavedEdits: boolean): { allowLeaving(): voi
         confirmLabel: t('common.discard.confirm'),
         cancelLabel: t('common.discard.cancel'),
         isDestructive: true,
+        ...dialog,
       }));
     if (shouldLeave) navigation.dispatch(data.action);
   });

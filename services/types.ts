@@ -48,7 +48,8 @@ export interface Haptics {
 
 export interface PickedFile {
   name: string;
-  bytes: Uint8Array<ArrayBuffer>;
+  /** Null when the file exceeds `maxByteCount`, and so was not read. */
+  bytes: Uint8Array<ArrayBuffer> | null;
 }
 
 export interface SharedFile {
@@ -57,10 +58,19 @@ export interface SharedFile {
   content: string | Uint8Array<ArrayBuffer>;
 }
 
+export interface RemoteFile extends Omit<SharedFile, 'content'> {
+  url: string;
+  headers: Record<string, string>;
+  signal: AbortSignal;
+}
+
 export interface Files {
   /** Null when the user cancels. */
-  pickFile(): Promise<PickedFile | null>;
+  pickFile(maxByteCount: number): Promise<PickedFile | null>;
   shareFile(file: SharedFile): Promise<void>;
+  /** Downloads to disk byte for byte, then shares. Rejects on an error status or an incomplete body. */
+  shareRemoteFile(file: RemoteFile): Promise<void>;
+  deleteSharedFiles(): void;
 }
 
 export interface DatePickerProps {

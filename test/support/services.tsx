@@ -76,7 +76,12 @@ export function createTestDevice(state) {
       },
       DatePicker: (props) => <View testID="date-picker" {...props} />,
       haptics: { signalSuccess: jest.fn(), signalError: jest.fn(), signalSelection: jest.fn() },
-      files: { pickFile: jest.fn(async () => null), shareFile: jest.fn(async () => undefined) },
+      files: {
+        pickFile: jest.fn(async () => null),
+        shareFile: jest.fn(async () => undefined),
+        shareRemoteFile: jest.fn(async () => undefined),
+        deleteSharedFiles: jest.fn(),
+      },
       ...overrides,
     }),
   };
