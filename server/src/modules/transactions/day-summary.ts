@@ -1,14 +1,12 @@
-import { and, desc, eq, isNull, sql, type SQL } from 'drizzle-orm';
-import { alias } from 'drizzle-orm/pg-core';
+import { and, desc, eq, not, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../../context.ts';
 import { transactions } from '../../db/schema/transactions.ts';
 import { users } from '../../db/schema/users.ts';
 import { ApiError } from '../../errors.ts';
 import { getLocalDate } from '../../utils/local-date.ts';
 import type { Member } from '../auth/sessions.ts';
+import { IS_REVERSED } from './records.ts';
 import type { DaySummary } from './schemas.ts';
-
-const reversals = alias(transactions, 'reversals');
 
 function selectSubtotal(condition: SQL | undefined): { count: SQL<number>; totalCents: SQL<number> } {
   return {
@@ -35,7 +33,7 @@ export async function getDaySummary(
   }
 
   const { type, reason, reversedType, actorUserId } = transactions;
-  const redemptions = selectSubtotal(and(eq(type, 'redeem'), isNull(reversals.id)));
+  const redemptions = selectSubtotal(and(eq(type, 'redeem'), not(IS_REVERSED)));
   const members = await database
     .select({
       actorUserId,
@@ -46,7 +44,6 @@ export async function getDaySummary(
       cancellations: selectSubtotal(sql`${type} = 'cancel' and ${reason} <> 'single_use'`),
     })
     .from(transactions)
-    .leftJoin(reversals, eq(reversals.reversesTransactionId, transactions.id))
     .leftJoin(users, eq(users.id, actorUserId))
     .where(
       and(

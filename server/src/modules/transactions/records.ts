@@ -24,6 +24,11 @@ export interface TransactionRecord extends VoucherRecord {
 
 const actors = alias(users, 'actors');
 
+/** A scalar subquery: given EXISTS or a join, the planner can choose to read every reversal. */
+export const IS_REVERSED = sql<boolean>`((
+  select true from ${transactions} as reversals where reversals.reverses_transaction_id = ${transactions.id}
+) is not null)`;
+
 // eslint-disable-next-line @typescript-eslint/explicit-module-boundary-types -- Drizzle infers the builder's type.
 export function selectTransactionRecords(executor: Executor) {
   return executor
@@ -31,9 +36,7 @@ export function selectTransactionRecords(executor: Executor) {
       ...VOUCHER_RECORD_FIELDS,
       transaction: transactions,
       actor: { id: actors.id, displayName: actors.displayName, email: actors.email },
-      isReversed: sql<boolean>`exists (
-        select from ${transactions} as reversals where reversals.reverses_transaction_id = ${transactions.id}
-      )`,
+      isReversed: IS_REVERSED,
     })
     .from(transactions)
     .innerJoin(vouchers, eq(vouchers.id, transactions.voucherId))
