@@ -1,5 +1,15 @@
-import { createContext, use, useCallback, useState, type PropsWithChildren, type ReactElement } from 'react';
+import {
+  createContext,
+  use,
+  useCallback,
+  useEffect,
+  useEffectEvent,
+  useState,
+  type PropsWithChildren,
+  type ReactElement,
+} from 'react';
 import { Dialog, type DialogContent } from '@/components/ui/Dialog';
+import { useStore } from './RuntimeContext';
 
 /** Resolves to true when the user confirms. */
 type Confirm = (content: DialogContent) => Promise<boolean>;
@@ -20,6 +30,11 @@ export function DialogHost({ children }: PropsWithChildren): ReactElement {
     dialog?.resolve(isConfirmed);
     setDialog(null);
   }
+
+  // A question asked in one profile is not left open in another, or after sign-out.
+  const { session$ } = useStore();
+  const cancelDialog = useEffectEvent(() => closeDialog(false));
+  useEffect(() => session$.profileId.onChange(() => cancelDialog()), [session$]);
 
   return (
     <DialogContext value={confirm}>

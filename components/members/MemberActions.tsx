@@ -31,7 +31,7 @@ export function MemberActions({
     const isConfirmed = await confirm({
       title: t(`${revocationTexts}.title`),
       message: t(`${revocationTexts}.message`, { name: member.displayName ?? member.email }),
-      confirmLabel: t(`${revocationTexts}.action`),
+      confirmLabel: t(`${revocationTexts}.confirm`),
       cancelLabel: t(`${revocationTexts}.keep`),
       isDestructive: true,
     });

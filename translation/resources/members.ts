@@ -54,12 +54,14 @@ export const members = defineResources(
       action: 'Withdraw invitation',
       title: 'Withdraw this invitation?',
       message: '{{name}} will no longer be able to accept it.',
+      confirm: 'Yes, withdraw invitation',
       keep: 'Keep invitation',
     },
     remove: {
       action: 'Remove from team',
       title: 'Remove this member?',
       message: '{{name}} loses access at once. What they did stays in the history.',
+      confirm: 'Remove member',
       keep: 'Keep on team',
     },
     errorReasons: {
@@ -119,12 +121,14 @@ export const members = defineResources(
       action: 'Cancelar convite',
       title: 'Cancelar este convite?',
       message: '{{name}} não vai mais poder aceitar.',
+      confirm: 'Sim, cancelar convite',
       keep: 'Manter convite',
     },
     remove: {
       action: 'Remover da equipe',
       title: 'Remover da equipe?',
       message: '{{name}} perde o acesso na hora. O que já fez continua no histórico.',
+      confirm: 'Remover atendente',
       keep: 'Manter na equipe',
     },
     errorReasons: {
