@@ -40,8 +40,9 @@ function isOneCharacterShorter(shorterText: string, longerText: string): boolean
 /** Interprets a money field's change: one key shifts the digits, and anything else is a paste. */
 export function interpretMoneyEdit(previousText: string, nextText: string): MoneyEdit {
   const isKeystroke =
-    isOneCharacterShorter(previousText, nextText) || isOneCharacterShorter(nextText, previousText);
-  if (isKeystroke || nextText === '') return limitAmount({ cents: Number(nextText.replace(/\D/g, '')) });
+    // One key replaces the whole text when that is selected.
+    nextText.length <= 1 || isOneCharacterShorter(previousText, nextText) || isOneCharacterShorter(nextText, previousText);
+  if (isKeystroke) return limitAmount({ cents: Number(nextText.replace(/\D/g, '')) });
   // A paste lands after the text unless that was selected.
   return limitAmount(
     parseMoney(nextText.startsWith(previousText) ? nextText.slice(previousText.length) : nextText),

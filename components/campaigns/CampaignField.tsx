@@ -12,7 +12,7 @@ import { SkeletonRows } from '@/components/ui/Skeleton';
 import { useFormatters } from '@/hooks/useFormatters';
 import type { Query } from '@/hooks/useQuery';
 import type { IssuableCampaign } from '@/types/api';
-import { describeValidity } from './campaignTexts';
+import { summarizeCampaign } from './campaignTexts';
 import { CampaignTile } from './CampaignTile';
 
 interface CampaignFieldProps extends Partial<FieldProps> {
@@ -52,7 +52,7 @@ export function CampaignField({
               key={campaign.id}
               leading={<CampaignTile campaign={campaign} />}
               title={campaign.name}
-              subtitle={`${formatters.formatMoney(campaign.defaultValueCents)} · ${describeValidity(t, formatters, campaign)}`}
+              subtitle={summarizeCampaign(t, formatters, campaign)}
               isSelected={campaign.id === value?.id}
               onSelect={() => {
                 setIsOpen(false);

@@ -35,6 +35,24 @@ function EmailResult({ matches }: Pick<CustomerLookup, 'matches'>): ReactElement
   );
 }
 
+function MatchRow({
+  match: { displayName, maskedEmail },
+  ...selectionProps
+}: {
+  match: CustomerMatch;
+  isSelected: boolean;
+  onSelect(): void;
+}): ReactElement {
+  return (
+    <OptionRow
+      {...selectionProps}
+      leading={<Avatar name={displayName} size={36} />}
+      title={displayName}
+      subtitle={displayName === maskedEmail ? undefined : maskedEmail}
+    />
+  );
+}
+
 function PhoneResult({
   lookup: { matches, error, retry },
   selectedId,
@@ -54,11 +72,9 @@ function PhoneResult({
         </AppText>
         <RowGroup>
           {matches.map((match) => (
-            <OptionRow
+            <MatchRow
               key={match.id}
-              leading={<Avatar name={match.displayName} size={36} />}
-              title={match.displayName}
-              subtitle={match.displayName === match.maskedEmail ? undefined : match.maskedEmail}
+              match={match}
               isSelected={match.id === selectedId}
               onSelect={() => onSelect(match)}
             />
@@ -113,6 +129,11 @@ export function CustomerField({
         onChange={(text) => onChange({ text, match: null })}
         onBlur={onBlur}
       />
+      {value.match && value.text === '' && (
+        <RowGroup>
+          <MatchRow match={value.match} isSelected onSelect={() => onChange({ ...value, match: null })} />
+        </RowGroup>
+      )}
       {lookup.contactType === 'email' && <EmailResult matches={lookup.matches} />}
       {lookup.contactType === 'phone' && !refusalMessage && (
         <PhoneResult

@@ -1,5 +1,5 @@
 import type { TFunction } from 'i18next';
-import type { CustomerMatch } from '@/types/api';
+import type { CustomerMatch, CustomerSummary } from '@/types/api';
 import { isPlausibleEmail, normalizeEmail } from '@/utils/email';
 
 /** An e-mail address identifies the customer by itself. A phone needs one of its matches picked. */
@@ -12,6 +12,14 @@ export const EMPTY_CUSTOMER_ENTRY: CustomerEntry = { text: '', match: null };
 
 /** An area code and eight digits. */
 const MIN_PHONE_DIGIT_COUNT = 10;
+
+/** Preselects a customer whom the business already knows, unless their data was erased. */
+export function createCustomerEntry(customer: CustomerSummary | null | undefined): CustomerEntry {
+  if (!customer?.email || !customer.displayName) return EMPTY_CUSTOMER_ENTRY;
+  // The server shows a business the whole address only on records for which it sent that address.
+  if (!customer.email.includes('•')) return { text: customer.email, match: null };
+  return { text: '', match: { id: customer.id, displayName: customer.displayName, maskedEmail: customer.email } };
+}
 
 export function isPlausiblePhone(text: string): boolean {
   return !/[@a-z]/i.test(text) && text.replace(/\D/g, '').length >= MIN_PHONE_DIGIT_COUNT;

@@ -2,6 +2,24 @@ import { defineResources } from '../defineResources';
 
 export const issue = defineResources(
   {
+    title: 'Issue voucher',
+    value: 'Value',
+    customize: 'Customize this voucher',
+    customizeHint: 'Color, expiry and rules, for this one only.',
+    review: 'Review',
+    askForCampaign: 'Ask the owner to activate a campaign.',
+    confirmation: {
+      title: 'Issue this voucher?',
+      recipient: 'for {{customer}}',
+      validity: 'Validity',
+      rules: 'Rules',
+      status: 'Status',
+      purchase: 'Purchase',
+      linked: 'Linked',
+      submit: 'Issue {{amount}}',
+      outcomeUnknown: 'The voucher may have been issued. Trying again here will not issue a second one.',
+    },
+    errorReasons: { expired_at_issue: 'The last valid day has already passed.' },
     customer: {
       label: 'Customer',
       placeholder: 'E-mail or phone',
@@ -15,6 +33,24 @@ export const issue = defineResources(
     },
   },
   {
+    title: 'Emitir vale',
+    value: 'Valor',
+    customize: 'Personalizar este vale',
+    customizeHint: 'Cor, validade e regras, só para este vale.',
+    review: 'Revisar',
+    askForCampaign: 'Peça ao responsável para ativar uma campanha.',
+    confirmation: {
+      title: 'Emitir este vale?',
+      recipient: 'para {{customer}}',
+      validity: 'Validade',
+      rules: 'Regras',
+      status: 'Situação',
+      purchase: 'Venda',
+      linked: 'Vinculada',
+      submit: 'Emitir {{amount}}',
+      outcomeUnknown: 'O vale pode ter sido emitido. Tentar de novo aqui não emite outro.',
+    },
+    errorReasons: { expired_at_issue: 'O último dia de validade já passou.' },
     customer: {
       label: 'Cliente',
       placeholder: 'E-mail ou telefone',

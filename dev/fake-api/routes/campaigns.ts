@@ -4,6 +4,9 @@ import { createPage, defineRoute, FakeRefusal, requireRecord, type FakeRequest }
 import { findVoucher, serializeCampaign, serializeCustomer, serializeVoucher } from '../serializers';
 import type { FakeState } from '../state';
 
+/** The `Idempotency-Key` that created each stored campaign. */
+const idempotencyKeys = new WeakMap<object, string | null>();
+
 function listCampaigns({ state, requireMember }: FakeRequest, permission: Permission): Campaign[] {
   const { businessId } = requireMember(permission);
   return state.campaigns
@@ -49,9 +52,13 @@ export const campaignRoutes = [
     ),
   ),
 
-  defineRoute('post', '/campaigns', ({ state, body, requireMember }) =>
-    serializeCampaign(state, createCampaign(state, requireMember('campaigns'), body)),
-  ),
+  defineRoute('post', '/campaigns', ({ state, body, idempotencyKey, requireMember }) => {
+    const member = requireMember('campaigns');
+    const replay = state.campaigns.find((row) => idempotencyKey && idempotencyKeys.get(row) === idempotencyKey);
+    const campaign = replay ?? createCampaign(state, member, body);
+    idempotencyKeys.set(campaign, idempotencyKey);
+    return serializeCampaign(state, campaign);
+  }),
 
   defineRoute('get', '/campaigns/{id}', (request) => serializeCampaign(request.state, findCampaign(request))),
 

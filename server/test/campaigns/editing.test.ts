@@ -133,3 +133,43 @@ describe('states', () => {
     expect((await redeem(100)).status).toBe(201);
   });
 });
+
+describe('an idempotency key', () => {
+  const HEADERS = { 'idempotency-key': 'key-1' };
+
+  test('sent in parallel creates one campaign', async () => {
+    const owner = await createOwner(server);
+
+    const responses = await Promise.all([1, 2, 3].map(() => owner.post('/campaigns', REQUIRED_FIELDS, HEADERS)));
+
+    const { items } = (await owner.get('/campaigns')).body;
+    expect(items).toHaveLength(1);
+    expect(responses.map(({ body }) => body)).toEqual([items[0], items[0], items[0]]);
+  });
+
+  test('with another body is refused', async () => {
+    const owner = await createOwner(server);
+    await owner.post('/campaigns', REQUIRED_FIELDS, HEADERS);
+
+    const { body } = await owner.post('/campaigns', { ...REQUIRED_FIELDS, name: 'Summer' }, HEADERS);
+
+    expect(body.code).toBe('idempotency_key_reused');
+  });
+
+  test('is independent in each business', async () => {
+    const [owner, otherOwner] = [await createOwner(server), await createOwner(server)];
+    await owner.post('/campaigns', REQUIRED_FIELDS, HEADERS);
+
+    const { body } = await otherOwner.post('/campaigns', REQUIRED_FIELDS, HEADERS);
+
+    expect(body.businessId).toBe(otherOwner.businessId);
+  });
+
+  test('is not part of the response', async () => {
+    const owner = await createOwner(server);
+
+    const { body } = await owner.post('/campaigns', REQUIRED_FIELDS, HEADERS);
+
+    expect(body).not.toHaveProperty('idempotencyKey');
+  });
+});

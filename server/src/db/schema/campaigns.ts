@@ -24,9 +24,12 @@ export const campaigns = pgTable(
     startsAt: date().notNull(),
     endsAt: date(),
     status: text({ enum: CAMPAIGN_STATUSES }).notNull(),
+    idempotencyKey: text(),
+    requestHash: text(),
   },
   (table) => [
     unique('campaigns_business_id_key').on(table.businessId, table.id),
+    unique('campaigns_idempotency_key').on(table.businessId, table.idempotencyKey),
     check('campaigns_status_check', isOneOf(table.status, CAMPAIGN_STATUSES)),
     check('campaigns_value_check', sql`${table.defaultValueCents} > 0`),
     check('campaigns_dates_check', sql`${table.endsAt} >= ${table.startsAt}`),

@@ -1,4 +1,5 @@
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
+import { idempotencyHeadersSchema, readIdempotency } from '../../utils/idempotency.ts';
 import { createPageSchema, idParamsSchema, noContentSchema, pageQuerySchema } from '../../utils/schemas.ts';
 import { getCampaign, listCampaigns, listIssuableCampaigns, listNonDraftCampaigns } from './queries.ts';
 import {
@@ -57,9 +58,13 @@ export const campaignRoutes: FastifyPluginAsyncZod = async (app) => {
     '/campaigns',
     {
       config: { access: ['campaigns'] },
-      schema: { summary: 'Create a campaign', body: newCampaignSchema, response: { 201: campaignSchema } },
+      schema: {
+ summary: 'Create a campaign', headers: idempotencyHeadersSchema, body: newCampaignSchema, response: { 201: campaignSchema } },
     },
-    async ({ member, body }, reply) => reply.status(201).send(await createCampaign(context, member, body)),
+    async (request, reply) => {
+      const idempotency = readIdempotency(context.config, request);
+      return reply.status(201).send(await createCampaign(context, request.member, request.body, idempotency));
+    },
   );
 
   app.get(

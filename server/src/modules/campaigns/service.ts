@@ -3,6 +3,7 @@ import type { Context } from '../../context.ts';
 import { getOnlyRow, runInTransaction, type Executor } from '../../db/database.ts';
 import { campaigns, type CampaignRow } from '../../db/schema/campaigns.ts';
 import { ApiError, requireRecord } from '../../errors.ts';
+import { assertSameRequest, NO_IDEMPOTENCY, type Idempotency } from '../../utils/idempotency.ts';
 import { getLocalDate } from '../../utils/local-date.ts';
 import type { Member } from '../auth/sessions.ts';
 import { lockOpenBusiness } from '../businesses/service.ts';
@@ -20,13 +21,30 @@ async function lockCampaign(transaction: Executor, member: Member, campaignId: s
   return requireRecord(campaign);
 }
 
+async function findReplayedCampaignId(
+  { database }: Context,
+  member: Member,
+  idempotency: Idempotency,
+): Promise<string | undefined> {
+  if (idempotency.idempotencyKey === null) return undefined;
+  const [campaign] = await database
+    .select({ id: campaigns.id, requestHash: campaigns.requestHash })
+    .from(campaigns)
+    .where(
+      and(eq(campaigns.businessId, member.businessId), eq(campaigns.idempotencyKey, idempotency.idempotencyKey)),
+    );
+  if (campaign) assertSameRequest(campaign, idempotency);
+  return campaign?.id;
+}
+
 export async function createCampaign(
   context: Context,
   member: Member,
   { rules = {}, ...fields }: NewCampaign,
+  idempotency = NO_IDEMPOTENCY,
 ): Promise<Campaign> {
   const now = context.clock.getTime();
-  const { id } = await runInTransaction(context.database, async (transaction) => {
+  const campaignId = await runInTransaction(context.database, async (transaction) => {
     const { timezone } = await lockOpenBusiness(transaction, member.businessId, 'share');
     const values = {
       terms: '',
@@ -37,13 +55,19 @@ export async function createCampaign(
       status: 'draft' as const,
       ...fields,
       ...convertToRuleColumns(rules, timezone),
+      ...idempotency,
       businessId: member.businessId,
       createdAt: now,
     };
     assertConsistentDates(values);
-    return getOnlyRow(await transaction.insert(campaigns).values(values).returning({ id: campaigns.id }));
+    return getOnlyRow(await transaction.insert(campaigns).values(values).returning({ id: campaigns.id })).id;
+  }).catch(async (error: unknown) => {
+    // A repeated request fails on the unique key, or earlier if its dates have passed since.
+    const replayedCampaignId = await findReplayedCampaignId(context, member, idempotency);
+    if (replayedCampaignId === undefined) throw error;
+    return replayedCampaignId;
   });
-  return getCampaign(context, member, id);
+  return getCampaign(context, member, campaignId);
 }
 
 /** `rules` replaces the campaign's rules whole. Vouchers already issued do not change. */

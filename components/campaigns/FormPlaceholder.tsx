@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+import { ErrorState } from '@/components/ui/ErrorState';
+import { Header } from '@/components/ui/Header';
+import { Screen } from '@/components/ui/Screen';
+import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton';
+import { TicketSkeleton } from '@/components/vouchers/VoucherSkeletons';
+import type { Query } from '@/hooks/useQuery';
+
+interface FormPlaceholderProps {
+  title: string;
+  query: Pick<Query<unknown>, 'error' | 'refresh'>;
+}
+
+/** The loading and error states of a ticket form whose initial values come from `query`. */
+export function FormPlaceholder({ title, query }: FormPlaceholderProps): ReactElement {
+  return (
+    <Screen header={<Header title={title} navigation="close" />}>
+      {query.error === undefined ? (
+        <Skeleton>
+          <TicketSkeleton />
+          <SkeletonBlock className="mt-6 h-[52px] rounded-control" />
+          <SkeletonBlock className="mt-6 h-[52px] rounded-control" />
+        </Skeleton>
+      ) : (
+        <ErrorState error={query.error} onRetry={query.refresh} />
+      )}
+    </Screen>
+  );
+}

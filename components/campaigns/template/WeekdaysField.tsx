@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+import { AppText } from '@/components/ui/AppText';
+import { Field } from '@/components/ui/Field';
+import { WEEKDAYS } from '@/components/vouchers/VoucherRules';
+import { useFormatters } from '@/hooks/useFormatters';
+import type { TemplateValues } from './templateValues';
+
+export function WeekdaysField(): ReactElement {
+  const { t } = useTranslation();
+  const { formatWeekday, formatWeekdays } = useFormatters();
+  const { field, fieldState } = useController<TemplateValues, 'weekdays'>({
+    name: 'weekdays',
+    rules: { validate: (weekdays) => weekdays.length > 0 || t('campaigns.form.weekdayRequired') },
+  });
+  const weekdays = field.value;
+
+  function toggleWeekday(toggledWeekday: number): void {
+    field.onChange(WEEKDAYS.filter((weekday) => weekdays.includes(weekday) !== (weekday === toggledWeekday)));
+  }
+
+  return (
+    <Field
+      label={t('vouchers.rules.weekdays')}
+      hint={weekdays.length === WEEKDAYS.length ? t('vouchers.rules.everyDay') : formatWeekdays(weekdays)}
+      errorMessage={fieldState.error?.message}
+    >
+      <View className="flex-row justify-between gap-0.5">
+        {WEEKDAYS.map((weekday) => {
+          const isAllowed = weekdays.includes(weekday);
+          return (
+            <Pressable
+              key={weekday}
+              role="checkbox"
+              aria-label={formatWeekday(weekday, 'long')}
+              aria-checked={isAllowed}
+              onPress={() => toggleWeekday(weekday)}
+              className={`size-11 shrink items-center justify-center rounded-full border active:opacity-70 ${isAllowed ? 'border-primary bg-primary' : 'border-divider bg-surface-muted'}`}
+            >
+              <AppText size="sm" weight="semibold" color={isAllowed ? 'onPrimary' : 'textMuted'}>
+                {formatWeekday(weekday, 'narrow')}
+              </AppText>
+            </Pressable>
+          );
+        })}
+      </View>
+    </Field>
+  );
+}

@@ -1,0 +1,22 @@
+import { fireEvent, screen } from 'expo-router/testing-library';
+import { advanceTime, press } from './app';
+
+export async function pickDate(label, localDate) {
+  await press(new RegExp(`^${label}:`));
+  fireEvent(screen.getByTestId('date-picker'), 'pick', localDate);
+  await advanceTime(0);
+}
+
+export async function setSwitch(label, value) {
+  fireEvent(await screen.findByLabelText(label), 'valueChange', value);
+  await advanceTime(0);
+}
+
+/** The next request to `route` reaches the API, and its response is lost. */
+export function dropNextResponse(device, route) {
+  const removeInterceptor = device.intercept(route, async (_request, forward) => {
+    removeInterceptor();
+    await forward();
+    throw new TypeError('Network request failed');
+  });
+}
