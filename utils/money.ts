@@ -41,7 +41,9 @@ function isOneCharacterShorter(shorterText: string, longerText: string): boolean
 export function interpretMoneyEdit(previousText: string, nextText: string): MoneyEdit {
   const isKeystroke =
     // One key replaces the whole text when that is selected.
-    nextText.length <= 1 || isOneCharacterShorter(previousText, nextText) || isOneCharacterShorter(nextText, previousText);
+    nextText.length <= 1 ||
+    isOneCharacterShorter(previousText, nextText) ||
+    isOneCharacterShorter(nextText, previousText);
   if (isKeystroke) return limitAmount({ cents: Number(nextText.replace(/\D/g, '')) });
   // A paste lands after the text unless that was selected.
   return limitAmount(

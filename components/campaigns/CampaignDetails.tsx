@@ -44,7 +44,11 @@ export function CampaignDetails({ campaign }: { campaign: Campaign }): ReactElem
       </Card>
       <Section title={t('campaigns.period')}>
         <RowGroup>
-          <ListRow icon="play-outline" title={t('campaigns.startsAt')} value={formatDate(campaign.startsAt)} />
+          <ListRow
+            icon="play-outline"
+            title={t('campaigns.startsAt')}
+            value={formatDate(campaign.startsAt)}
+          />
           <ListRow
             icon="flag-outline"
             title={t('campaigns.endsAt')}
@@ -63,7 +67,9 @@ export function CampaignDetails({ campaign }: { campaign: Campaign }): ReactElem
         title={t('campaigns.rules')}
         rules={campaign.rules}
         terms={campaign.terms}
-        expiryText={validityDays === null ? undefined : t('campaigns.daysAfterIssue', { count: validityDays })}
+        expiryText={
+          validityDays === null ? undefined : t('campaigns.daysAfterIssue', { count: validityDays })
+        }
       />
     </>
   );

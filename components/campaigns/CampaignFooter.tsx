@@ -12,7 +12,13 @@ import type { Campaign } from '@/types/api';
 import { getCampaignPhase, type CampaignPhase } from './campaignPhase';
 
 /** The campaign's next step, and why it does not issue when it does not. */
-export function CampaignFooter({ campaign, actions }: { campaign: Campaign; actions: CampaignActions }): ReactElement {
+export function CampaignFooter({
+  campaign,
+  actions,
+}: {
+  campaign: Campaign;
+  actions: CampaignActions;
+}): ReactElement {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const hasIssuePermission = useHasPermission('issue');

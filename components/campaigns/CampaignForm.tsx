@@ -70,7 +70,8 @@ export function CampaignForm({
     },
     {
       onError(error) {
-        const name = hasErrorCode(error, 'invalid_request') && SERVER_CHECKED_FIELDS[error.details?.field ?? ''];
+        const name =
+          hasErrorCode(error, 'invalid_request') && SERVER_CHECKED_FIELDS[error.details?.field ?? ''];
         if (name) form.setError(name, { message: getErrorMessage(t, error) });
       },
     },

@@ -11,7 +11,13 @@ import type { Campaign } from '@/types/api';
 import { getCampaignPhase } from './campaignPhase';
 
 /** The header button that opens a campaign's less frequent actions. */
-export function CampaignMenu({ campaign, actions }: { campaign: Campaign; actions: CampaignActions }): ReactElement {
+export function CampaignMenu({
+  campaign,
+  actions,
+}: {
+  campaign: Campaign;
+  actions: CampaignActions;
+}): ReactElement {
   const { t } = useTranslation();
   const canIssue = useHasPermission('issue') && getCampaignPhase(campaign) === 'active';
   const [isOpen, setIsOpen] = useState(false);
@@ -24,7 +30,11 @@ export function CampaignMenu({ campaign, actions }: { campaign: Campaign; action
 
   return (
     <>
-      <IconButton name="ellipsis-horizontal" label={t('campaigns.actions.more')} onPress={() => setIsOpen(true)} />
+      <IconButton
+        name="ellipsis-horizontal"
+        label={t('campaigns.actions.more')}
+        onPress={() => setIsOpen(true)}
+      />
       {isOpen && (
         <Sheet title={t('campaigns.actions.more')} onClose={() => setIsOpen(false)}>
           <RowGroup>

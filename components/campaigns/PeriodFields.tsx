@@ -12,7 +12,10 @@ export function PeriodFields(): ReactElement {
     name: 'endsAt',
     rules: {
       validate: (endsAt, { startsAt }) =>
-        endsAt === null || startsAt === null || startsAt <= endsAt || t('campaigns.errorReasons.ends_before_start'),
+        endsAt === null ||
+        startsAt === null ||
+        startsAt <= endsAt ||
+        t('campaigns.errorReasons.ends_before_start'),
     },
   });
 

@@ -18,7 +18,10 @@ export function createCustomerEntry(customer: CustomerSummary | null | undefined
   if (!customer?.email || !customer.displayName) return EMPTY_CUSTOMER_ENTRY;
   // The server shows a business the whole address only on records for which it sent that address.
   if (!customer.email.includes('•')) return { text: customer.email, match: null };
-  return { text: '', match: { id: customer.id, displayName: customer.displayName, maskedEmail: customer.email } };
+  return {
+    text: '',
+    match: { id: customer.id, displayName: customer.displayName, maskedEmail: customer.email },
+  };
 }
 
 export function isPlausiblePhone(text: string): boolean {

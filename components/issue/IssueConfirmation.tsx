@@ -40,7 +40,10 @@ export function IssueConfirmation({ draft, submission, onClose }: IssueConfirmat
       </View>
       <RowGroup>
         <DetailRow label={t('campaigns.field.label')} value={draft.campaignName} />
-        <DetailRow label={t('issue.confirmation.validity')} value={describeValidity(t, formatters, template)} />
+        <DetailRow
+          label={t('issue.confirmation.validity')}
+          value={describeValidity(t, formatters, template)}
+        />
         {rulePhrases.length > 0 && (
           <DetailRow label={t('issue.confirmation.rules')} value={rulePhrases.join(' · ')} />
         )}

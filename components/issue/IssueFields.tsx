@@ -64,7 +64,9 @@ export function IssueFields({ campaigns, campaign }: IssueFieldsProps): ReactEle
         control={control}
         name="customer"
         rules={{ validate: (entry) => validateCustomerEntry(t, entry) }}
-        render={({ field, fieldState }) => <CustomerField {...field} errorMessage={fieldState.error?.message} />}
+        render={({ field, fieldState }) => (
+          <CustomerField {...field} errorMessage={fieldState.error?.message} />
+        )}
       />
       <Controller
         control={control}

@@ -49,7 +49,8 @@ export function IssueForm({ campaigns, defaultValues }: IssueFormProps): ReactEl
         const field = error instanceof ApiError && error.details?.field;
         const fieldError = { message: getErrorMessage(t, error) };
         if (field === 'customerEmail') form.setError('customer', fieldError);
-        if (field === 'rules.expiryDate' && form.getValues('isCustomized')) form.setError('expiryDate', fieldError);
+        if (field === 'rules.expiryDate' && form.getValues('isCustomized'))
+          form.setError('expiryDate', fieldError);
       },
     },
   );
@@ -76,7 +77,11 @@ export function IssueForm({ campaigns, defaultValues }: IssueFormProps): ReactEl
         footer={
           <>
             {!draft && <SubmitStatus errorMessage={submission.errorMessage ?? validationMessage} />}
-            <Button label={t('issue.review')} isLoading={submission.isSubmitting} onPress={openConfirmation} />
+            <Button
+              label={t('issue.review')}
+              isLoading={submission.isSubmitting}
+              onPress={openConfirmation}
+            />
           </>
         }
       >

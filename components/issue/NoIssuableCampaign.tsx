@@ -7,7 +7,10 @@ import { useHasPermission } from '@/contexts/MembershipContext';
 export function NoIssuableCampaign(): ReactElement {
   const { t } = useTranslation();
   const canCreateCampaign = useHasPermission('campaigns');
-  const action = { label: t('campaigns.empty.action'), onPress: () => router.replace('/business/campaign-editor') };
+  const action = {
+    label: t('campaigns.empty.action'),
+    onPress: () => router.replace('/business/campaign-editor'),
+  };
   return (
     <EmptyState
       icon="megaphone-outline"

@@ -148,14 +148,14 @@ export function issueVoucher(
     customerEmail,
     customerUserId,
     rules,
+    validityDays = rules ? null : campaign.validityDays,
     valueCents = campaign.defaultValueCents,
     ...overrides
   } = request;
   const customer = customerEmail
     ? findOrCreateUser(state, customerEmail)
     : requireRecord(state.users.find(({ id }) => id === customerUserId));
-  const expiryDate =
-    campaign.validityDays === null ? campaign.rules.expiryDate : getLocalDateFromToday(campaign.validityDays);
+  const validity = validityDays !== null && { expiryDate: getLocalDateFromToday(validityDays) };
 
   const voucher: StoredVoucher = {
     id: state.generateId(),
@@ -171,7 +171,7 @@ export function issueVoucher(
     color: campaign.color,
     terms: campaign.terms,
     presentationAllowed: campaign.presentationAllowed,
-    rules: completeRules(rules ?? { ...campaign.rules, expiryDate }),
+    rules: completeRules({ ...(rules ?? campaign.rules), ...validity }),
     status: 'active',
     purchaseId: null,
     issuedBy: member.userId,

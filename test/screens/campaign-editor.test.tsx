@@ -10,7 +10,12 @@ const SETTINGS = {
   terms: 'In store only.',
   presentationAllowed: false,
   validityDays: 45,
-  rules: completeRules({ minSpendCents: 2500, maxPerUseCents: 2000, weekdays: [1, 2, 3, 4, 5], singleUse: true }),
+  rules: completeRules({
+    minSpendCents: 2500,
+    maxPerUseCents: 2000,
+    weekdays: [1, 2, 3, 4, 5],
+    singleUse: true,
+  }),
 };
 
 /** A business without campaigns, and the editor with its required fields filled. */
@@ -123,7 +128,10 @@ describe('validation', () => {
     ['Give the campaign a name.', () => typeText('Name', '  ')],
     ['Enter a value above zero.', () => typeText('Default value', '')],
     ['Pick the last valid day.', () => press('On a date', 'radio')],
-    ['Enter a hex code, like #1A2B3C.', () => press('Use another color').then(() => typeText('Color code', '#12'))],
+    [
+      'Enter a hex code, like #1A2B3C.',
+      () => press('Use another color').then(() => typeText('Color code', '#12')),
+    ],
     [
       'Enter a whole number of days from 1 to 3650.',
       () => press('After some days', 'radio').then(() => typeText('Days of validity', '1,5')),
@@ -196,7 +204,12 @@ describe('an existing campaign', () => {
   });
 
   test('is duplicated with its settings and a new period', async () => {
-    const { state } = await openCampaignPage({ ...SETTINGS, status: 'closed', startsAt: '2027-01-01', endsAt: '2027-01-31' });
+    const { state } = await openCampaignPage({
+      ...SETTINGS,
+      status: 'closed',
+      startsAt: '2027-01-01',
+      endsAt: '2027-01-31',
+    });
     await press('Duplicate');
 
     await press('Save draft');

@@ -80,7 +80,11 @@ describe("a campaign's page", () => {
   test.each([
     ['before its start', { startsAt: '2027-03-31' }, 'It starts issuing on 31 Mar 2027.'],
     ['after its end', { startsAt: '2027-03-01', endsAt: '2027-03-09' }, /Its dates have passed/],
-    ['after its fixed expiry', { rules: completeRules({ expiryDate: '2027-03-09' }) }, /Its dates have passed/],
+    [
+      'after its fixed expiry',
+      { rules: completeRules({ expiryDate: '2027-03-09' }) },
+      /Its dates have passed/,
+    ],
   ])('says why it does not issue %s', async (_case, campaignFields, expectedText) => {
     await openCampaign(campaignFields);
 

@@ -6,7 +6,13 @@ import { dropNextResponse, pickDate, setSwitch } from '../support/forms';
 import { respondWithError, respondWithJson } from '../support/services';
 
 const PHONE = '+5531988880000';
-const OTHER_CAMPAIGN = { name: 'Winter', category: 'gift', color: '#4338CA', defaultValueCents: 2000, status: 'active' };
+const OTHER_CAMPAIGN = {
+  name: 'Winter',
+  category: 'gift',
+  color: '#4338CA',
+  defaultValueCents: 2000,
+  status: 'active',
+};
 
 async function openIssue(prepareScenario = () => undefined) {
   const scenario = createScenario();
@@ -88,12 +94,15 @@ describe('issuing', () => {
 
     await reviewAndConfirm();
 
-    expect(state.vouchers).toMatchObject([{ customerUserId: customer.id, valueCents: 12000, purchaseId: purchase.id }]);
+    expect(state.vouchers).toMatchObject([
+      { customerUserId: customer.id, valueCents: 12000, purchaseId: purchase.id },
+    ]);
   });
 });
 
 describe('the campaign', () => {
-  const openWithTwoCampaigns = () => openIssue(({ state, owner }) => createCampaign(state, owner, OTHER_CAMPAIGN));
+  const openWithTwoCampaigns = () =>
+    openIssue(({ state, owner }) => createCampaign(state, owner, OTHER_CAMPAIGN));
 
   async function selectCampaign(name) {
     await press(/^Campaign:/);
@@ -174,13 +183,16 @@ describe('the customer', () => {
     expect(state.vouchers).toHaveLength(1);
   });
 
-  test.each(['(31) 98888-0000', '5531988880000', '031988880000'])('is found by the phone %s', async (phone) => {
-    await openIssue();
+  test.each(['(31) 98888-0000', '5531988880000', '031988880000'])(
+    'is found by the phone %s',
+    async (phone) => {
+      await openIssue();
 
-    await enterCustomer(phone);
+      await enterCustomer(phone);
 
-    expect(screen.getByRole('radio', { name: /Marina S\./ })).toBeOnTheScreen();
-  });
+      expect(screen.getByRole('radio', { name: /Marina S\./ })).toBeOnTheScreen();
+    },
+  );
 
   test('is asked for the ninth digit', async () => {
     await openIssue();
@@ -192,7 +204,10 @@ describe('the customer', () => {
 
   test('is picked among those who share a phone', async () => {
     const { state } = await openIssue();
-    const otherCustomer = findOrCreateUser(state, 'joao@example.com', { displayName: 'João Pires', phone: PHONE });
+    const otherCustomer = findOrCreateUser(state, 'joao@example.com', {
+      displayName: 'João Pires',
+      phone: PHONE,
+    });
     await enterCustomer('31988880000');
     await press(/João P\./, 'radio');
 

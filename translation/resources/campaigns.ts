@@ -45,7 +45,8 @@ export const campaigns = defineResources(
     dialogs: {
       close: {
         title: 'Close this campaign?',
-        message: '“{{name}}” will issue no more vouchers and cannot be reopened. Vouchers already issued keep working.',
+        message:
+          '“{{name}}” will issue no more vouchers and cannot be reopened. Vouchers already issued keep working.',
       },
       delete: { title: 'Delete this draft?', message: '“{{name}}” will be removed for good.' },
     },
@@ -88,7 +89,18 @@ export const campaigns = defineResources(
       activate: 'Activate',
     },
     colors: {
-      teal: 'Teal', red: 'Red', indigo: 'Indigo', magenta: 'Magenta', blue: 'Blue', green: 'Green', brown: 'Brown', charcoal: 'Charcoal', amber: 'Amber', pink: 'Pink', mint: 'Mint', lavender: 'Lavender',
+      teal: 'Teal',
+      red: 'Red',
+      indigo: 'Indigo',
+      magenta: 'Magenta',
+      blue: 'Blue',
+      green: 'Green',
+      brown: 'Brown',
+      charcoal: 'Charcoal',
+      amber: 'Amber',
+      pink: 'Pink',
+      mint: 'Mint',
+      lavender: 'Lavender',
     },
     errorReasons: {
       ends_before_start: 'The campaign cannot end before it starts.',
@@ -116,7 +128,13 @@ export const campaigns = defineResources(
     daysAfterIssue_one: '{{count}} dia após a emissão',
     daysAfterIssue_other: '{{count}} dias após a emissão',
     filters: { all: 'Todas', active: 'Ativas', draft: 'Rascunhos', closed: 'Encerradas' },
-    phases: { draft: 'Rascunho', scheduled: 'Agendada', active: 'Ativa', ended: 'Fora do prazo', closed: 'Encerrada' },
+    phases: {
+      draft: 'Rascunho',
+      scheduled: 'Agendada',
+      active: 'Ativa',
+      ended: 'Fora do prazo',
+      closed: 'Encerrada',
+    },
     phaseNotes: {
       draft: 'Ative para começar a emitir vales.',
       scheduled: 'A emissão começa em {{date}}.',
@@ -151,7 +169,8 @@ export const campaigns = defineResources(
     dialogs: {
       close: {
         title: 'Encerrar esta campanha?',
-        message: '“{{name}}” deixa de emitir vales e não pode ser reaberta. Os vales já emitidos continuam valendo.',
+        message:
+          '“{{name}}” deixa de emitir vales e não pode ser reaberta. Os vales já emitidos continuam valendo.',
       },
       delete: { title: 'Excluir este rascunho?', message: 'Não será possível recuperar “{{name}}”.' },
     },
@@ -194,7 +213,18 @@ export const campaigns = defineResources(
       activate: 'Ativar',
     },
     colors: {
-      teal: 'Verde-petróleo', red: 'Vermelho', indigo: 'Anil', magenta: 'Magenta', blue: 'Azul', green: 'Verde', brown: 'Marrom', charcoal: 'Grafite', amber: 'Âmbar', pink: 'Rosa', mint: 'Menta', lavender: 'Lavanda',
+      teal: 'Verde-petróleo',
+      red: 'Vermelho',
+      indigo: 'Anil',
+      magenta: 'Magenta',
+      blue: 'Azul',
+      green: 'Verde',
+      brown: 'Marrom',
+      charcoal: 'Grafite',
+      amber: 'Âmbar',
+      pink: 'Rosa',
+      mint: 'Menta',
+      lavender: 'Lavanda',
     },
     errorReasons: {
       ends_before_start: 'A campanha não pode terminar antes de começar.',

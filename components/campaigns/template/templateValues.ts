@@ -5,8 +5,10 @@ import type { Campaign, Rules } from '@/types/api';
 import { parseHexColor } from '@/utils/hexColor';
 
 /** The settings that a campaign gives its vouchers, and that one issue can override. */
-export interface Template
-  extends Pick<Campaign, 'category' | 'color' | 'terms' | 'presentationAllowed' | 'validityDays'> {
+export interface Template extends Pick<
+  Campaign,
+  'category' | 'color' | 'terms' | 'presentationAllowed' | 'validityDays'
+> {
   rules: Omit<Rules, 'expiresAt'>;
 }
 

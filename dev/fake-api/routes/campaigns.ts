@@ -54,7 +54,9 @@ export const campaignRoutes = [
 
   defineRoute('post', '/campaigns', ({ state, body, idempotencyKey, requireMember }) => {
     const member = requireMember('campaigns');
-    const replay = state.campaigns.find((row) => idempotencyKey && idempotencyKeys.get(row) === idempotencyKey);
+    const replay = state.campaigns.find(
+      (row) => idempotencyKey && idempotencyKeys.get(row) === idempotencyKey,
+    );
     const campaign = replay ?? createCampaign(state, member, body);
     idempotencyKeys.set(campaign, idempotencyKey);
     return serializeCampaign(state, campaign);

@@ -140,7 +140,9 @@ describe('an idempotency key', () => {
   test('sent in parallel creates one campaign', async () => {
     const owner = await createOwner(server);
 
-    const responses = await Promise.all([1, 2, 3].map(() => owner.post('/campaigns', REQUIRED_FIELDS, HEADERS)));
+    const responses = await Promise.all(
+      [1, 2, 3].map(() => owner.post('/campaigns', REQUIRED_FIELDS, HEADERS)),
+    );
 
     const { items } = (await owner.get('/campaigns')).body;
     expect(items).toHaveLength(1);

@@ -94,6 +94,22 @@ describe('expiry', () => {
     });
   });
 
+  test('validityDays can be given with other rules', async () => {
+    const { issueVoucher } = await createIssueScenario({ validityDays: 30 });
+
+    const { body } = await issueVoucher({ validityDays: 7, rules: { maxPerUseCents: 500 } });
+
+    expect(body).toMatchObject({ daysUntilExpiry: 7, rules: { maxPerUseCents: 500 } });
+  });
+
+  test('validityDays with rules.expiryDate is refused', async () => {
+    const { issueVoucher } = await createIssueScenario();
+
+    const { body } = await issueVoucher({ validityDays: 7, rules: { expiryDate: '2027-12-31' } });
+
+    expect(body).toMatchObject({ code: 'invalid_request', details: { field: 'validityDays' } });
+  });
+
   test('today is accepted', async () => {
     const { issueVoucher } = await createIssueScenario();
 

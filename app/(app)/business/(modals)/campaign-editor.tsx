@@ -21,7 +21,9 @@ function NewCampaignEditor({ defaultValues }: { defaultValues: CampaignValues })
       title={t('campaigns.form.newTitle')}
       defaultValues={defaultValues}
       saveCampaign={({ api, idempotencyKey }, body) =>
-        api.POST('/campaigns', { body, params: { header: { 'idempotency-key': idempotencyKey } } }).then(getData)
+        api
+          .POST('/campaigns', { body, params: { header: { 'idempotency-key': idempotencyKey } } })
+          .then(getData)
       }
       onSaved={({ id }) => router.replace(`/business/campaigns/${id}`)}
     />

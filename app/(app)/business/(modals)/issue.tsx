@@ -21,8 +21,12 @@ export default function IssueScreen(): ReactElement {
   });
 
   if (!campaigns.data) return <FormPlaceholder title={t('issue.title')} query={campaigns} />;
-  if (shouldLoadPurchase && !purchase.data) return <FormPlaceholder title={t('issue.title')} query={purchase} />;
+  if (shouldLoadPurchase && !purchase.data)
+    return <FormPlaceholder title={t('issue.title')} query={purchase} />;
   return (
-    <IssueForm campaigns={campaigns} defaultValues={createIssueValues({ campaignId, purchaseId }, purchase.data)} />
+    <IssueForm
+      campaigns={campaigns}
+      defaultValues={createIssueValues({ campaignId, purchaseId }, purchase.data)}
+    />
   );
 }

@@ -59,7 +59,11 @@ export const campaignRoutes: FastifyPluginAsyncZod = async (app) => {
     {
       config: { access: ['campaigns'] },
       schema: {
- summary: 'Create a campaign', headers: idempotencyHeadersSchema, body: newCampaignSchema, response: { 201: campaignSchema } },
+        summary: 'Create a campaign',
+        headers: idempotencyHeadersSchema,
+        body: newCampaignSchema,
+        response: { 201: campaignSchema },
+      },
     },
     async (request, reply) => {
       const idempotency = readIdempotency(context.config, request);

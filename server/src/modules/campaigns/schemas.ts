@@ -17,7 +17,6 @@ export const campaignUpdateSchema = z
     name: nameSchema,
     defaultValueCents: amountCentsSchema,
     ...voucherTemplateFields,
-    validityDays: z.int().min(1).max(3650).nullable().describe('Days from each issue to its last valid day.'),
     startsAt: localDateSchema,
     endsAt: localDateSchema.nullable(),
     status: campaignStatusSchema,

@@ -31,7 +31,10 @@ async function findReplayedCampaignId(
     .select({ id: campaigns.id, requestHash: campaigns.requestHash })
     .from(campaigns)
     .where(
-      and(eq(campaigns.businessId, member.businessId), eq(campaigns.idempotencyKey, idempotency.idempotencyKey)),
+      and(
+        eq(campaigns.businessId, member.businessId),
+        eq(campaigns.idempotencyKey, idempotency.idempotencyKey),
+      ),
     );
   if (campaign) assertSameRequest(campaign, idempotency);
   return campaign?.id;

@@ -24,6 +24,7 @@ export const voucherTemplateFields = {
     .regex(/^#[0-9A-Fa-f]{6}$/, 'must be #RRGGBB'),
   terms: textSchema.max(4000),
   rules: newRulesSchema,
+  validityDays: z.int().min(1).max(3650).nullable().describe('Days from the issue to the last valid day.'),
   presentationAllowed: z.boolean(),
 };
 
@@ -37,6 +38,10 @@ export const newVoucherSchema = z
   })
   .partial()
   .extend({ campaignId: idSchema })
+  .refine(({ validityDays, rules }) => !validityDays || !(rules?.expiryDate ?? rules?.expiresAt), {
+    path: ['validityDays'],
+    message: 'must be null when rules has an expiry',
+  })
   .meta({ id: 'NewVoucher' });
 
 export const voucherSchema = z

@@ -11,7 +11,7 @@ import { convertToRuleColumns, pickRuleColumns, type RuleColumns } from './usage
 
 type TemplateRequest = Pick<
   NewVoucher,
-  'campaignId' | 'category' | 'color' | 'terms' | 'rules' | 'presentationAllowed'
+  'campaignId' | 'category' | 'color' | 'terms' | 'rules' | 'validityDays' | 'presentationAllowed'
 >;
 
 const getCampaignLockQuery = definePreparedQuery((executor) =>
@@ -26,10 +26,18 @@ const getCampaignLockQuery = definePreparedQuery((executor) =>
     .prepare('lock_issuing_campaign'),
 );
 
-function getCampaignRules(campaign: CampaignRow, today: string, timezone: string): RuleColumns {
-  if (campaign.validityDays === null) return pickRuleColumns(campaign);
-  const expiryDate = addLocalDays(today, campaign.validityDays);
-  return { ...pickRuleColumns(campaign), expiryDate, expiresAt: getEndOfLocalDate(expiryDate, timezone) };
+/** The request's `rules` replace the campaign's rules and validity whole. Its `validityDays` sets the expiry. */
+function resolveRules(
+  campaign: CampaignRow,
+  request: TemplateRequest,
+  today: string,
+  timezone: string,
+): RuleColumns {
+  const rules = request.rules ? convertToRuleColumns(request.rules, timezone) : pickRuleColumns(campaign);
+  const validityDays = request.validityDays ?? (request.rules ? null : campaign.validityDays);
+  if (validityDays === null) return rules;
+  const expiryDate = addLocalDays(today, validityDays);
+  return { ...rules, expiryDate, expiresAt: getEndOfLocalDate(expiryDate, timezone) };
 }
 
 /**
@@ -51,9 +59,7 @@ export async function loadVoucherTemplate(
   const today = getLocalDate(now, timezone);
   if (closedAt || !isCampaignIssuing(campaign, today)) throw new ApiError('campaign_not_issuing');
 
-  const rules = request.rules
-    ? convertToRuleColumns(request.rules, timezone)
-    : getCampaignRules(campaign, today, timezone);
+  const rules = resolveRules(campaign, request, today, timezone);
   if (rules.expiresAt && rules.expiresAt < now) {
     throw new ApiError('voucher_expired', {
       message: `rules.expiryDate ${rules.expiryDate} has passed.`,
