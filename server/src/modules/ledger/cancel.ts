@@ -1,9 +1,9 @@
-import { and, eq, getTableColumns, inArray, isNull, gte, or, sql, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, isNull, gte, or, sql, type SQL } from 'drizzle-orm';
 import { v7 as createUuidV7 } from 'uuid';
 import type { Executor } from '../../db/database.ts';
 import { businesses } from '../../db/schema/businesses.ts';
 import { transactions, type CancelReason } from '../../db/schema/transactions.ts';
-import { vouchers, type VoucherRow } from '../../db/schema/vouchers.ts';
+import { vouchers } from '../../db/schema/vouchers.ts';
 import { enqueueJobs } from '../../jobs/queue.ts';
 import { getLocalDate } from '../../utils/local-date.ts';
 import { lockLinkedPurchases, setPurchaseLinks } from './purchase-links.ts';
@@ -18,19 +18,29 @@ interface Cancellation {
 }
 
 /**
- * Cancels the vouchers that match `condition`, and returns them as they were before. A used
- * voucher is cancelled too, so that no reversal can revive it. Expired and cancelled ones are final
- * and are skipped. A customer who loses a balance gets an e-mail, unless they asked for the erasure.
+ * Cancels the vouchers that match `condition`. A used voucher is cancelled too, so that no reversal
+ * can revive it. Expired and cancelled ones are final and are skipped. A customer who loses a
+ * balance gets an e-mail, unless they asked for the erasure.
  */
 export async function recordCancellations(
   transaction: Executor,
   condition: SQL,
   { reason, actorUserId, now }: Cancellation,
-): Promise<VoucherRow[]> {
+): Promise<void> {
   await lockLinkedPurchases(transaction, condition);
   const isUnexpired = or(isNull(vouchers.expiresAt), gte(vouchers.expiresAt, now));
+  // Few columns, because closing a business holds all of its vouchers in memory.
+  const { id, businessId, campaignId, customerUserId, purchaseId, balanceCents } = vouchers;
   const lockedVouchers = await transaction
-    .select({ ...getTableColumns(vouchers), timezone: businesses.timezone })
+    .select({
+      id,
+      businessId,
+      campaignId,
+      customerUserId,
+      purchaseId,
+      balanceCents,
+      timezone: businesses.timezone,
+    })
     .from(vouchers)
     .innerJoin(businesses, eq(businesses.id, vouchers.businessId))
     .where(
@@ -75,5 +85,4 @@ export async function recordCancellations(
     const payloads = ledgerRows.map(({ id }) => ({ transactionId: id }));
     await enqueueJobs(transaction, 'send_voucher_cancelled', payloads);
   }
-  return lockedVouchers;
 }
