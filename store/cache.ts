@@ -24,7 +24,12 @@ export function createPersistedObservable<Value extends object>(
 ): Observable<Value> {
   const value$ = observable<object>(initialValue);
   syncObservable(value$, {
-    persist: { name: `v${CACHE_FORMAT_VERSION}.${tableName}`, plugin: storage.plugin },
+    persist: {
+      name: `v${CACHE_FORMAT_VERSION}.${tableName}`,
+      plugin: storage.plugin,
+      // Legend State parses every string that looks like an instant into a Date, users' text included.
+      transform: { load: (value) => JSON.parse(JSON.stringify(value)) },
+    },
   });
   return value$ as unknown as Observable<Value>;
 }

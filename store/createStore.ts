@@ -9,8 +9,13 @@ import { applyAccount, createEmptySession, createSignedInSession, type Session }
 
 const TOKEN_KEY = 'sessionToken';
 
+interface Preferences {
+  isProfilePromptDismissed?: boolean;
+}
+
 export interface Store {
   session$: Observable<Session>;
+  preferences$: Observable<Preferences>;
   /** The customer's vouchers and activity, which outlive the process. */
   persistedQueries$: Observable<QueryEntries>;
   memoryQueries$: Observable<QueryEntries>;
@@ -24,6 +29,8 @@ export interface Store {
   startSession(result: SignInResult): void;
   /** Wipes the user's data from memory and disk. It does not call the server. */
   clearSession(): void;
+  /** Clears the session at once, with or without a connection, and tells the server if it can. */
+  signOut(): void;
   setAccount(account: Account): void;
   refreshAccount(): Promise<void>;
   selectProfile(profileId: string): void;
@@ -32,11 +39,13 @@ export interface Store {
 export function createStore(services: Services): Store {
   const { secureStorage, cacheStorage } = services;
   const session$ = createPersistedObservable(cacheStorage, 'session', createEmptySession());
+  const preferences$ = createPersistedObservable<Preferences>(cacheStorage, 'preferences', {});
   const persistedQueries$ = createPersistedObservable<QueryEntries>(cacheStorage, 'queries', {});
   const memoryQueries$ = observable<QueryEntries>({});
   const pendingDebit = createPendingDebitStore(secureStorage);
   const isOnline$ = observable(true);
   const revision$ = observable(0);
+  const accountCounter = { started: 0, applied: 0 };
   let token = secureStorage.getItem(TOKEN_KEY);
 
   function invalidateQueries(): void {
@@ -49,23 +58,42 @@ export function createStore(services: Services): Store {
     cacheStorage.clear();
     batch(() => {
       session$.set(createEmptySession());
+      preferences$.set({});
       persistedQueries$.set({});
       memoryQueries$.set({});
       pendingDebit.clear();
     });
   }
 
+  function signOut(): void {
+    const endedToken = token;
+    clearSession();
+    // On failure the session expires on the server unused, since no copy of its token remains.
+    createApiClient({ services, businessId: null, getToken: () => endedToken, onRefusal: () => undefined })
+      .POST('/auth/sign-out')
+      .catch(() => undefined);
+  }
+
+  /** Ignores an account that was requested before the current one, and another user's. */
+  function applyNewerAccount(account: Account, sequenceNumber: number): void {
+    if (sequenceNumber < accountCounter.applied) return;
+    if (account.user.id !== session$.account.peek()?.user.id) return;
+    accountCounter.applied = sequenceNumber;
+    session$.set(applyAccount(session$.peek(), account));
+  }
+
   function setAccount(account: Account): void {
-    if (account.user.id === session$.account.peek()?.user.id)
-      session$.set(applyAccount(session$.peek(), account));
+    applyNewerAccount(account, ++accountCounter.started);
   }
 
   async function refreshAccount(): Promise<void> {
+    const sequenceNumber = ++accountCounter.started;
     // The stored account stays in use when this fails.
-    await createApi(null)
+    const account = await createApi(null)
       .GET('/me')
       .then(getData)
-      .then(setAccount, () => undefined);
+      .catch(() => null);
+    if (account) applyNewerAccount(account, sequenceNumber);
   }
 
   function handleRefusal({ code }: ApiError, businessId: string | null): void {
@@ -102,6 +130,7 @@ export function createStore(services: Services): Store {
 
   return {
     session$,
+    preferences$,
     persistedQueries$,
     memoryQueries$,
     pendingDebit,
@@ -116,6 +145,7 @@ export function createStore(services: Services): Store {
       session$.set(createSignedInSession(account));
     },
     clearSession,
+    signOut,
     setAccount,
     refreshAccount,
     selectProfile: (profileId) => session$.profileId.set(profileId),

@@ -12,6 +12,8 @@ export interface Formatters {
   formatMoney(cents: number): string;
   /** "15 Jan 2027", from `YYYY-MM-DD`. */
   formatDate(localDate: string): string;
+  /** "15 Jan 2027", in the phone's time zone. */
+  formatInstantDate(instant: string): string;
   /** "Today, 09:41" or "2 Jan, 14:05", in the phone's time zone. */
   formatInstant(instant: string | number): string;
   /** "09:41", in the phone's time zone. */
@@ -57,6 +59,7 @@ export function createFormatters(locale: Locale, t: TFunction): Formatters {
     locale,
     formatMoney: (cents) => formatMoney(cents, locale),
     formatDate: (localDate) => formatPattern(parseLocalDate(localDate), 'd MMM yyyy'),
+    formatInstantDate: (instant) => formatPattern(instant, 'd MMM yyyy'),
     formatInstant: (instant) => `${formatRecentDay(instant)}, ${formatPattern(instant, 'HH:mm')}`,
     formatTime: (instant) => formatPattern(instant, 'HH:mm'),
     formatWeekday,

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { useAccount } from '@/hooks/useAccount';
-import type { WalletFilter } from '@/hooks/wallet/useWallet';
 import type { WalletSummary } from '@/types/api';
+import type { WalletFilter } from '@/utils/staleVouchers';
 
 export function EmptyWallet({
   filter,

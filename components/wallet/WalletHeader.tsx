@@ -6,7 +6,13 @@ import { AppText } from '@/components/ui/AppText';
 import { SkeletonBlock } from '@/components/ui/Skeleton';
 import { useFormatters } from '@/hooks/useFormatters';
 
-export function WalletHeader({ availableCents }: { availableCents: number | undefined }): ReactElement {
+interface WalletHeaderProps {
+  availableCents: number | undefined;
+  /** False once the request has failed. */
+  isLoading: boolean;
+}
+
+export function WalletHeader({ availableCents, isLoading }: WalletHeaderProps): ReactElement {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
   return (
@@ -15,11 +21,11 @@ export function WalletHeader({ availableCents }: { availableCents: number | unde
         <AppText size="sm" color="textMuted">
           {t('wallet.available')}
         </AppText>
-        {availableCents === undefined ? (
+        {availableCents === undefined && isLoading ? (
           <SkeletonBlock className="my-[5px] h-6 w-36 rounded-tile" />
         ) : (
           <AppText role="heading" size="2xl" weight="bold" numberOfLines={1} adjustsFontSizeToFit>
-            {formatMoney(availableCents)}
+            {availableCents === undefined ? '—' : formatMoney(availableCents)}
           </AppText>
         )}
       </View>

@@ -49,3 +49,14 @@ test('a restricted voucher with long names', async ({ page, t, capture }) => {
   await findText(page, t('errors.codes.presentation_restricted')).waitFor();
   await capture('voucher-restricted-long');
 });
+
+test('a long history', async ({ page, t, capture }) => {
+  const { customer, voucher, redeem } = await createVoucherScenario();
+  for (let count = 0; count < 21; count += 1) await redeem(150);
+  await openApp(page, `/vouchers/${voucher.id}`, customer);
+  await findText(page, t('wallet.detail.wholeHistory')).scrollIntoViewIfNeeded();
+  await capture('voucher-history-link');
+
+  await press(page, t('wallet.detail.wholeHistory'));
+  await capture('voucher-history');
+});

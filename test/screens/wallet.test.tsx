@@ -1,6 +1,7 @@
 import { screen } from 'expo-router/testing-library';
+import { FlatList } from 'react-native';
 import { debitVoucher } from '@/dev/fake-api/records';
-import { createScenario, press } from '../support/app';
+import { advanceTime, createScenario, press } from '../support/app';
 import { neverRespond, respondWithError } from '../support/services';
 
 test('a new customer sees the empty text, their address and no cards', async () => {
@@ -64,4 +65,161 @@ test('money and texts follow a Portuguese phone', async () => {
   await launchApp('/wallet', customer, { deviceLocale: 'pt-BR' });
 
   expect(screen.getByRole('button', { name: /R\$\s1\.234,56, Alimentação, Não vence/ })).toBeOnTheScreen();
+});
+
+test('another filter shows at once, with the same total and counts', async () => {
+  const { customer, device, issueVoucher, launchApp } = createScenario();
+  issueVoucher({ valueCents: 1000 });
+  issueVoucher({ valueCents: 2000, rules: { expiryDate: '2027-03-09' } });
+  await launchApp('/wallet', customer);
+  device.intercept('GET /vouchers', neverRespond);
+
+  await press(/Expired/, 'radio');
+
+  expect(screen.getByRole('button', { name: /R\$\s20.00, Expired/ })).toBeOnTheScreen();
+  expect(screen.getByRole('heading', { name: 'R$ 10.00' })).toBeOnTheScreen();
+  expect(screen.getByRole('radio', { name: 'Active' })).toHaveTextContent('Active1');
+});
+
+describe('the offer to add a name', () => {
+  test('opens the details form', async () => {
+    const { customer, launchApp } = createScenario();
+    customer.displayName = null;
+    const app = await launchApp('/wallet', customer);
+
+    await press(/Add your name and phone/);
+
+    expect(app.getPathname()).toBe('/personal-details');
+  });
+
+  test('stays dismissed after a restart', async () => {
+    const { customer, launchApp } = createScenario();
+    customer.displayName = null;
+    const app = await launchApp('/wallet', customer);
+    await press('Not now');
+    app.unmount();
+
+    await launchApp('/wallet');
+
+    expect(screen.getByText('Available to spend')).toBeOnTheScreen();
+    expect(screen.queryByText('Add your name and phone')).toBeNull();
+  });
+});
+
+describe('Voucher detail', () => {
+  test('shows the rules, the terms and the history', async () => {
+    const { state, customer, owner, issueVoucher, launchApp } = createScenario();
+    const voucher = issueVoucher({ terms: 'Drinks only.', rules: { minSpendCents: 2500 } });
+    debitVoucher(state, voucher, { amountCents: 2000, actorUserId: owner.userId });
+
+    await launchApp(`/vouchers/${voucher.id}`, customer);
+
+    for (const text of ['R$ 25.00', 'Drinks only.', '+R$ 50.00', /^[−-]R\$\s20.00/])
+      expect(screen.getByText(text)).toBeOnTheScreen();
+    expect(screen.queryByText('See the whole history')).toBeNull();
+  });
+
+  test('leads to the QR code in two taps from launch, without waiting for the detail', async () => {
+    const { customer, device, issueVoucher, launchApp } = createScenario();
+    const voucher = issueVoucher();
+    device.intercept(`GET /vouchers/${voucher.id}`, neverRespond);
+    const app = await launchApp('/', customer);
+
+    await press(/Café Aurora/);
+    await press('Use voucher');
+
+    expect(app.getPathname()).toBe(`/present/${voucher.id}`);
+  });
+
+  test('opens with the newer balance when the wallet was refreshed since the last visit', async () => {
+    const { state, customer, owner, device, issueVoucher, launchApp } = createScenario();
+    const voucher = issueVoucher();
+    await launchApp('/wallet', customer);
+    await press(/Café Aurora/);
+    debitVoucher(state, voucher, { amountCents: 2000, actorUserId: owner.userId });
+    await advanceTime(1000);
+    await press('Back');
+    device.intercept(`GET /vouchers/${voucher.id}`, neverRespond);
+
+    await press(/Café Aurora/);
+
+    expect(screen.getByLabelText(/R\$\s30.00 of R\$\s50.00/)).toBeOnTheScreen();
+    expect(screen.getByText(/^[−-]R\$\s20.00/)).toBeOnTheScreen();
+  });
+
+  test.each([
+    [{ presentationAllowed: false }, 0, 'The business has put this voucher on hold.'],
+    [{ rules: { expiryDate: '2027-03-09' } }, 0, 'This voucher has expired.'],
+    [{}, 5000, 'This voucher has no balance left.'],
+  ])('with %j and %i cents spent, disables Use voucher: %s', async (fields, amountCents, expectedReason) => {
+    const { state, customer, owner, issueVoucher, launchApp } = createScenario();
+    const voucher = issueVoucher(fields);
+    if (amountCents > 0) debitVoucher(state, voucher, { amountCents, actorUserId: owner.userId });
+
+    await launchApp(`/vouchers/${voucher.id}`, customer);
+
+    expect(screen.getByRole('button', { name: 'Use voucher' })).toBeDisabled();
+    expect(screen.getByText(expectedReason)).toBeOnTheScreen();
+  });
+
+  test('says "Not valid today" beside an enabled button on another weekday', async () => {
+    const { customer, issueVoucher, launchApp } = createScenario();
+
+    await launchApp(`/vouchers/${issueVoucher({ rules: { weekdays: [0] } }).id}`, customer);
+
+    expect(screen.getByText('Not valid today')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Use voucher' })).toBeEnabled();
+  });
+
+  test('links to the whole history past 20 transactions', async () => {
+    const { state, customer, owner, issueVoucher, launchApp } = createScenario();
+    const voucher = issueVoucher();
+    for (let count = 0; count < 20; count += 1)
+      debitVoucher(state, voucher, { amountCents: 100, actorUserId: owner.userId });
+    issueVoucher();
+    await launchApp(`/vouchers/${voucher.id}`, customer);
+
+    await press('See the whole history');
+
+    expect(screen.UNSAFE_getAllByType(FlatList).at(-1).props.data).toHaveLength(21);
+  });
+
+  test('explains an unknown voucher', async () => {
+    const { customer, launchApp } = createScenario();
+
+    await launchApp('/vouchers/unknown', customer);
+
+    expect(screen.getByText(/We could not find this/)).toBeOnTheScreen();
+  });
+});
+
+describe('Activity', () => {
+  test('lists credits and debits with their business and date, newest first', async () => {
+    const { state, customer, owner, issueVoucher, launchApp } = createScenario();
+    debitVoucher(state, issueVoucher(), { amountCents: 2000, actorUserId: owner.userId });
+
+    await launchApp('/activity', customer);
+
+    const [debitRow, creditRow] = screen.getAllByRole('button', { name: /Café Aurora/ });
+    expect(debitRow).toHaveTextContent(/Today, 12:00.*[−-]R\$\s20.00/);
+    expect(creditRow).toHaveTextContent(/Today, 12:00.*\+R\$\s50.00/);
+  });
+
+  test('a row opens its voucher', async () => {
+    const { customer, issueVoucher, launchApp } = createScenario();
+    const voucher = issueVoucher();
+    const app = await launchApp('/activity', customer);
+
+    await press(/Café Aurora/);
+
+    expect(app.getPathname()).toBe(`/vouchers/${voucher.id}`);
+  });
+
+  test('says when there is nothing yet', async () => {
+    const { customer, launchApp } = createScenario();
+
+    await launchApp('/activity', customer);
+
+    expect(screen.getByText('No activity yet')).toBeOnTheScreen();
+  });
 });

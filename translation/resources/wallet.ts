@@ -11,7 +11,13 @@ export const wallet = defineResources(
       used: 'Vouchers that you use up will be here.',
       expired: 'None of your vouchers has expired.',
     },
-    detail: { title: 'Voucher', howToUse: 'How to use it', history: 'History', use: 'Use voucher' },
+    detail: {
+      title: 'Voucher',
+      howToUse: 'How to use it',
+      history: 'History',
+      wholeHistory: 'See the whole history',
+      use: 'Use voucher',
+    },
     activity: {
       title: 'Activity',
       empty: 'No activity yet',
@@ -28,7 +34,13 @@ export const wallet = defineResources(
       used: 'Os vales que você usar até o fim ficam aqui.',
       expired: 'Nenhum dos seus vales venceu.',
     },
-    detail: { title: 'Vale', howToUse: 'Como usar', history: 'Histórico', use: 'Usar vale' },
+    detail: {
+      title: 'Vale',
+      howToUse: 'Como usar',
+      history: 'Histórico',
+      wholeHistory: 'Ver o histórico completo',
+      use: 'Usar vale',
+    },
     activity: {
       title: 'Extrato',
       empty: 'Nada no extrato ainda',

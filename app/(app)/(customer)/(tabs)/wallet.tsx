@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { DeletionNotice } from '@/components/account/DeletionNotice';
 import { ProfilePrompt } from '@/components/account/ProfilePrompt';
 import { ProfileNotices } from '@/components/profiles/ProfileNotices';
 import { FilterChips } from '@/components/ui/FilterChips';
@@ -10,27 +11,28 @@ import { VoucherCard } from '@/components/vouchers/VoucherCard';
 import { TicketSkeleton } from '@/components/vouchers/VoucherSkeletons';
 import { EmptyWallet } from '@/components/wallet/EmptyWallet';
 import { WalletHeader } from '@/components/wallet/WalletHeader';
-import { useWallet, type WalletFilter } from '@/hooks/wallet/useWallet';
-
-const FILTERS: WalletFilter[] = ['active', 'used', 'expired'];
+import { useWallet, WALLET_FILTERS } from '@/hooks/wallet/useWallet';
+import type { WalletFilter } from '@/utils/staleVouchers';
 
 export default function WalletScreen(): ReactElement {
   const { t } = useTranslation();
   const [filter, setFilter] = useState<WalletFilter>('active');
-  const wallet = useWallet(filter);
-  const summary = wallet.data?.summary;
+  const { list, summary } = useWallet(filter);
 
   return (
-    <ListScreen header={<WalletHeader availableCents={summary?.availableCents} />}>
+    <ListScreen
+      header={<WalletHeader availableCents={summary?.availableCents} isLoading={list.error === undefined} />}
+    >
       <PagedList
-        query={wallet}
+        query={list}
         layout="cards"
         header={
           <>
+            <DeletionNotice />
             <ProfileNotices />
             <ProfilePrompt />
             <FilterChips
-              options={FILTERS.map((value) => ({
+              options={WALLET_FILTERS.map((value) => ({
                 value,
                 label: t(`wallet.filters.${value}`),
                 count: summary?.[`${value}Count`],
@@ -44,7 +46,7 @@ export default function WalletScreen(): ReactElement {
           <VoucherCard voucher={voucher} onPress={() => router.push(`/vouchers/${voucher.id}`)} />
         )}
         emptyState={<EmptyWallet filter={filter} summary={summary} />}
-        skeleton={FILTERS.map((key) => (
+        skeleton={WALLET_FILTERS.map((key) => (
           <TicketSkeleton key={key} />
         ))}
       />

@@ -47,9 +47,9 @@ export const DELETION_TEXTS: Record<Locale, typeof ENGLISH_TEXTS> = {
       'Peça por aqui ou no app, em Conta. Vamos enviar um código por e-mail para confirmar que é você.',
     consequences: [
       `Você tem ${WITHDRAWAL_PERIOD_DAYS} dias para mudar de ideia. Até lá, seus vales continuam valendo.`,
-      'Depois disso, apagamos seu nome, e-mail e telefone, cancelamos seus vales e encerramos seu acesso às empresas. O saldo que sobrar é perdido.',
-      'As empresas ficam com os valores e as datas das vendas que já fizeram, sem os seus dados pessoais.',
-      'Se você tem uma empresa, transfira ou encerre a empresa no app antes.',
+      'Depois disso, apagamos seu nome, e-mail e telefone, cancelamos seus vales e encerramos seu acesso aos estabelecimentos. O saldo que sobrar é perdido.',
+      'Os estabelecimentos ficam com os valores e as datas das vendas que já fizeram, sem os seus dados pessoais.',
+      'Se você é responsável por um estabelecimento, antes transfira ou encerre pelo app.',
     ],
     emailLabel: 'E-mail',
     sendCode: 'Enviar código',
@@ -61,9 +61,9 @@ export const DELETION_TEXTS: Record<Locale, typeof ENGLISH_TEXTS> = {
     invalidCode: 'Este código está errado ou venceu.',
     unavailable: 'Não deu certo agora. Tente de novo em instantes.',
     noAccountHeading: 'Nada para excluir',
-    ownerHeading: 'Primeiro, a sua empresa',
+    ownerHeading: 'Primeiro, o seu estabelecimento',
     ownerInstruction:
-      'Você tem uma empresa no Valinho, então nada foi excluído. No app, abra Conta e toque em “Pedir a exclusão dos meus dados” para transferir ou encerrar a empresa.',
+      'Você é responsável por um estabelecimento no Valinho, então nada foi excluído. No app, abra Conta e toque em “Pedir a exclusão dos meus dados” para transferir ou encerrar o estabelecimento.',
     pendingHeading: 'Exclusão solicitada',
     mailSubject: 'Sua conta do Valinho será excluída',
     withdrawalInstruction:

@@ -6,13 +6,14 @@ import { Button } from '@/components/ui/Button';
 import { RowGroup } from '@/components/ui/Card';
 import { FooterNote } from '@/components/ui/FooterNote';
 import { Header } from '@/components/ui/Header';
+import { ListRow } from '@/components/ui/ListRow';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { VoucherCard } from '@/components/vouchers/VoucherCard';
 import { VoucherRules } from '@/components/vouchers/VoucherRules';
 import { VoucherDetailSkeleton } from '@/components/vouchers/VoucherSkeletons';
-import { useVoucherDetail } from '@/hooks/wallet/useVoucherDetail';
+import { useVoucherDetail, type VoucherDetail } from '@/hooks/wallet/useVoucherDetail';
 import type { Voucher } from '@/types/api';
 
 function UseVoucherButton({ voucher }: { voucher: Voucher }): ReactElement {
@@ -28,6 +29,29 @@ function UseVoucherButton({ voucher }: { voucher: Voucher }): ReactElement {
         onPress={() => router.push(`/present/${voucher.id}`)}
       />
     </>
+  );
+}
+
+function LatestTransactions({ voucher: { id, transactions } }: { voucher: VoucherDetail }): ReactElement {
+  const { t } = useTranslation();
+  // Every history starts with the issue.
+  const isComplete = transactions.some(({ type }) => type === 'issue');
+  return (
+    <Section title={t('wallet.detail.history')}>
+      <RowGroup>
+        {transactions.map((transaction) => (
+          <TransactionRow key={transaction.id} transaction={transaction} />
+        ))}
+        {!isComplete && (
+          <ListRow
+            icon="time-outline"
+            tone="neutral"
+            title={t('wallet.detail.wholeHistory')}
+            onPress={() => router.push({ pathname: '/voucher-history', params: { voucherId: id } })}
+          />
+        )}
+      </RowGroup>
+    </Section>
   );
 }
 
@@ -47,13 +71,7 @@ export default function VoucherDetailScreen(): ReactElement {
           <>
             <VoucherCard voucher={voucher} />
             <VoucherRules title={t('wallet.detail.howToUse')} rules={voucher.rules} terms={voucher.terms} />
-            <Section title={t('wallet.detail.history')}>
-              <RowGroup>
-                {voucher.transactions.map((transaction) => (
-                  <TransactionRow key={transaction.id} transaction={transaction} />
-                ))}
-              </RowGroup>
-            </Section>
+            <LatestTransactions voucher={voucher} />
           </>
         )}
       </QueryContent>
