@@ -1,6 +1,7 @@
 import { expect, test } from '@playwright/test';
 import { createUser, createVoucherScenario } from './support/api';
-import { findText, openApp, press } from './support/app';
+import { fillField, findText, openApp, press } from './support/app';
+import { pressKeys } from './support/camera';
 
 test("the owner finds a customer's voucher by name and cancels it", async ({ page }) => {
   const { owner, campaign, readVoucher } = await createVoucherScenario(
@@ -38,4 +39,20 @@ test("a debit undone from the day's transactions leaves the dashboard's total", 
 
   await expect(page.getByRole('button', { name: 'Validated today, R$ 5.00, 1 use' })).toBeVisible();
   expect((await readVoucher()).balanceCents).toBe(4500);
+});
+
+test('a mistyped debit is undone from its receipt', async ({ page }) => {
+  const { owner, code, readVoucher } = await createVoucherScenario({ valueCents: 30000 });
+  await openApp(page, '/business/validate', owner);
+  await press(page, 'Enter code instead');
+  await fillField(page, 'Voucher code', code);
+  await press(page, 'Find voucher');
+  await pressKeys(page, '20000');
+  await press(page, 'Debit R$ 200.00');
+
+  await press(page, 'Undo debit');
+  await press(page, 'Undo debit of R$ 200.00');
+
+  await expect(findText(page, 'Debit undone')).toBeVisible();
+  expect((await readVoucher()).balanceCents).toBe(30000);
 });

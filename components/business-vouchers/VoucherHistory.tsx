@@ -39,7 +39,7 @@ export function VoucherHistory({ voucher }: { voucher: BusinessVoucherDetail }):
             key={transaction.id}
             transaction={transaction}
             title={getBusinessKindLabel(t, transaction)}
-            subtitle={`${getActorName(t, transaction)} · ${formatInstant(transaction.createdAt)}`}
+            subtitle={`${formatInstant(transaction.createdAt)} · ${getActorName(t, transaction)}`}
             onPress={() => setSelectedId(transaction.id)}
           />
         ))}

@@ -24,7 +24,7 @@ export function SummaryCard({ dashboard }: { dashboard: Dashboard }): ReactEleme
     router.push({ pathname: '/business/transactions', params: isToday ? {} : { date: day.localDate } });
 
   return (
-    <View className="rounded-ticket bg-surface-inverse p-5 pb-4">
+    <View className="gap-1 rounded-ticket bg-surface-inverse p-5 pb-4">
       <ValidatedTotal
         label={
           isToday

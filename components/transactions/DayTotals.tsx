@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
-import { ValidatedTotal } from '@/components/dashboard/ValidatedTotal';
 import { AppText } from '@/components/ui/AppText';
 import { Avatar } from '@/components/ui/Avatar';
 import { RowGroup } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
+import { TotalCard } from '@/components/ui/TotalCard';
 import { useHasPermission } from '@/contexts/MembershipContext';
 import { useFormatters } from '@/hooks/useFormatters';
 import type { DaySummary, MemberSummary } from '@/types/api';
@@ -70,13 +70,11 @@ export function DayTotals({ summary: { members }, onSelectMember }: DayTotalsPro
 
   return (
     <>
-      <View className="rounded-ticket bg-surface-inverse px-5 pb-3 pt-4">
-        <ValidatedTotal
-          label={t(isOwner ? 'transactions.day.total' : 'transactions.day.ownTotal')}
-          totalCents={sumRedemptions('totalCents')}
-          redemptionCount={sumRedemptions('count')}
-        />
-      </View>
+      <TotalCard
+        label={t(isOwner ? 'transactions.day.total' : 'transactions.day.ownTotal')}
+        cents={sumRedemptions('totalCents')}
+        caption={t('dashboard.uses', { count: sumRedemptions('count') })}
+      />
       {isOwner && members.length > 0 && (
         <Section title={t('transactions.day.byMember')}>
           <RowGroup>

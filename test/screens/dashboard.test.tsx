@@ -65,6 +65,16 @@ describe('Dashboard', () => {
     expect(screen.getByRole('button', { name: /^Validated today, R\$\s26.00/ })).toBeOnTheScreen();
   });
 
+  test('lists the open campaigns with their totals', async () => {
+    const { owner, launchApp } = createTillScenario();
+
+    await launchApp(DASHBOARD, owner);
+
+    expect(screen.getByRole('button', { name: /Birthday treat/ })).toHaveTextContent(
+      /R\$\s18.00 outstanding/,
+    );
+  });
+
   test('a cashier is offered only what their permission allows', async () => {
     const { cashier, launchApp } = createTillScenario();
 

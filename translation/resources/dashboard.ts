@@ -17,13 +17,13 @@ export const dashboard = defineResources(
     noOpenCampaignHint: 'Open one to issue vouchers.',
     tracking: 'Keep track',
     till: 'Close the till',
-    tillHint: 'Each day’s transactions, by team member',
+    tillHint: 'The day’s totals, by team member',
     ownDebits: 'Your debits today',
     ownDebitsHint: 'Check your total, or undo a mistake',
     reports: 'Reports',
     reportsHint: 'Totals by period, and spreadsheets',
     firstRun: {
-      title: 'Your first voucher, in two steps',
+      title: 'Two steps to your first voucher',
       message: 'It takes a minute. Your daily totals then show up here.',
       step: 'Step {{number}}',
       stepDone: 'Step {{number}}, done',
@@ -33,6 +33,8 @@ export const dashboard = defineResources(
       voucherHint: 'All you need is the customer’s e-mail or phone.',
       createCampaign: 'Create campaign',
       activateCampaign: 'Activate a campaign',
+      example: 'What your customers will see',
+      exampleCampaign: 'Example: gift card',
     },
   },
   {
@@ -67,6 +69,8 @@ export const dashboard = defineResources(
       voucherHint: 'Basta o e-mail ou o telefone do cliente.',
       createCampaign: 'Criar campanha',
       activateCampaign: 'Ativar uma campanha',
+      example: 'O que seus clientes vão ver',
+      exampleCampaign: 'Exemplo: cartão-presente',
     },
   },
 );

@@ -38,13 +38,13 @@ export const transactions = defineResources(
     reversal: {
       action: 'Undo debit',
       title: 'Undo this debit?',
-      message: '{{amount}} returns to the voucher of {{name}} and leaves today’s total.',
+      message: '{{amount}} returns to the voucher of {{name}} and is taken off today’s total.',
       reason: 'Why?',
       confirm: 'Undo debit of {{amount}}',
       limit: 'A debit can be undone on the same day: by the owner, or within 15 minutes by whoever made it.',
     },
     day: {
-      title: 'Transactions',
+      title: 'Daily summary',
       ownTitle: 'Your debits today',
       previous: 'Previous day',
       next: 'Next day',

@@ -11,6 +11,7 @@ import {
   sumCents,
 } from '../serializers';
 import type { FakeState, StoredTransaction, StoredVoucher } from '../state';
+import { listPurchases } from './purchases';
 
 function filterByBusiness<Row extends { businessId: string }>(rows: Row[], member: Membership): Row[] {
   return rows.filter(({ businessId }) => businessId === member.businessId);
@@ -56,14 +57,17 @@ export const voucherRoutes = [
   defineRoute('get', '/dashboard', ({ state, requireMember }) => {
     const member = requireMember();
     const campaigns = filterByBusiness(state.campaigns, member);
+    const purchases = member.permissions.includes('purchases') ? listPurchases(state, member).reverse() : [];
     return {
       today: getDailyTotal(state, member, 0),
       dailyTotals: [-6, -5, -4, -3, -2, -1, 0].map((dayCount) => getDailyTotal(state, member, dayCount)),
       openCampaigns: campaigns
         .filter(({ status }) => status === 'active' && member.permissions.includes('campaigns'))
         .map((campaign) => serializeCampaign(state, campaign)),
-      pendingPurchases: [],
-      pendingPurchaseCount: 0,
+      pendingPurchases: purchases.filter(
+        ({ status, isVoucherPending }) => isVoucherPending || status === 'pending',
+      ),
+      pendingPurchaseCount: purchases.filter(({ status }) => status === 'pending').length,
       hasCampaigns: campaigns.length > 0,
       hasVouchers: filterByBusiness(state.vouchers, member).length > 0,
     };

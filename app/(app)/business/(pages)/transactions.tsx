@@ -17,7 +17,7 @@ import { parseLocalDate } from '@/utils/dates';
 function DaySkeleton(): ReactElement {
   return (
     <>
-      <SkeletonBlock className="h-24 rounded-ticket" />
+      <SkeletonBlock className="h-32 rounded-ticket" />
       <SkeletonRows />
     </>
   );

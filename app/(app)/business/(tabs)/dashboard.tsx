@@ -4,7 +4,7 @@ import {
   QuickActions,
   TrackingSection,
 } from '@/components/dashboard/DashboardSections';
-import { FirstRunCard } from '@/components/dashboard/FirstRunCard';
+import { ExampleVoucherSection, FirstRunCard } from '@/components/dashboard/FirstRunCard';
 import { SummaryCard } from '@/components/dashboard/SummaryCard';
 import { BusinessHeader } from '@/components/profiles/BusinessHeader';
 import { PendingPurchasesSection } from '@/components/purchases/PendingPurchasesSection';
@@ -37,7 +37,11 @@ function DashboardContent({ dashboard }: { dashboard: Dashboard }): ReactElement
       <>
         <FirstRunCard dashboard={dashboard} />
         <PendingPurchasesSection dashboard={dashboard} />
-        {dashboard.openCampaigns.length > 0 && <OpenCampaignsSection campaigns={dashboard.openCampaigns} />}
+        {dashboard.openCampaigns.length > 0 ? (
+          <OpenCampaignsSection campaigns={dashboard.openCampaigns} />
+        ) : (
+          <ExampleVoucherSection />
+        )}
       </>
     );
   }

@@ -1,0 +1,25 @@
+import { expect, test } from '@playwright/test';
+import { createVoucherScenario } from '../support/api';
+import { fillField, findText, openApp, press } from '../support/app';
+
+const REASON = 'The business has put this voucher on hold.';
+
+test('acceptance 6: restricted presentation', async ({ page, browser }) => {
+  const { owner, customer, voucher, code } = await createVoucherScenario();
+  await openApp(page, `/business/vouchers/${voucher.id}`, owner);
+
+  await press(page, 'Customer can present it', 'switch');
+  await expect(page.getByRole('img', { name: /On hold/ })).toBeVisible();
+
+  const customerPage = await browser.newPage();
+  await openApp(customerPage, `/vouchers/${voucher.id}`, customer);
+  await expect(findText(customerPage, REASON)).toBeVisible();
+  await expect(customerPage.getByRole('button', { name: 'Use voucher' })).toBeDisabled();
+  await customerPage.close();
+
+  await page.goto('/business/validate');
+  await press(page, 'Enter code instead');
+  await fillField(page, 'Voucher code', code);
+  await press(page, 'Find voucher');
+  await expect(findText(page, REASON)).toBeVisible();
+});
