@@ -19,7 +19,11 @@ for (const [targetName, target] of Object.entries(TARGETS)) {
       const request = new Request(API_URL + path, {
         method,
         body: body && JSON.stringify(body),
-        headers: { ...headers, ...(body && { 'content-type': 'application/json' }), ...(idempotencyKey && { 'idempotency-key': idempotencyKey }) },
+        headers: {
+          ...headers,
+          ...(body && { 'content-type': 'application/json' }),
+          ...(idempotencyKey && { 'idempotency-key': idempotencyKey }),
+        },
       });
       const response = await target.fetch(request);
       return response.status === 204 ? undefined : response.json();
@@ -28,29 +32,52 @@ for (const [targetName, target] of Object.entries(TARGETS)) {
       get: (path) => sendRequest('GET', path),
       post: (path, body, idempotencyKey) => sendRequest('POST', path, body, idempotencyKey),
       patch: (path, body) => sendRequest('PATCH', path, body),
-      selectBusiness: (businessId) => ({ businessId, ...createClient({ ...headers, 'x-business-id': businessId }) }),
+      selectBusiness: (businessId) => ({
+        businessId,
+        ...createClient({ ...headers, 'x-business-id': businessId }),
+      }),
     };
   }
 
   async function signIn() {
     const email = createEmail();
     await createClient().post('/auth/request-code', { email });
-    const { token } = await createClient().post('/auth/verify', { email, code: await target.readSignInCode(email) });
+    const { token } = await createClient().post('/auth/verify', {
+      email,
+      code: await target.readSignInCode(email),
+    });
     return { email, ...createClient({ authorization: `Bearer ${token}` }) };
   }
 
   async function createOwner() {
     const user = await signIn();
-    return user.selectBusiness((await user.post('/businesses', { name: 'Café Aurora', timezone: 'America/Sao_Paulo' })).id);
+    return user.selectBusiness(
+      (await user.post('/businesses', { name: 'Café Aurora', timezone: 'America/Sao_Paulo' })).id,
+    );
   }
 
   async function createScenario(voucherFields = {}) {
     const [owner, customer] = [await createOwner(), await signIn()];
     await customer.patch('/me', { displayName: 'Marina da Silva' });
-    const campaign = await owner.post('/campaigns', { name: 'Gift', category: 'gift', color: '#A21C6B', defaultValueCents: 5000, status: 'active' });
-    const voucher = await owner.post('/vouchers', { campaignId: campaign.id, customerEmail: customer.email, ...voucherFields });
+    const campaign = await owner.post('/campaigns', {
+      name: 'Gift',
+      category: 'gift',
+      color: '#A21C6B',
+      defaultValueCents: 5000,
+      status: 'active',
+    });
+    const voucher = await owner.post('/vouchers', {
+      campaignId: campaign.id,
+      customerEmail: customer.email,
+      ...voucherFields,
+    });
     const { token } = await customer.post('/present-token', { voucherId: voucher.id });
-    const listHistory = async () => (await customer.get('/activity')).items.map((row) => [row.type, row.amountCents, row.balanceAfterCents]);
+    const listHistory = async () =>
+      (await customer.get('/activity')).items.map((row) => [
+        row.type,
+        row.amountCents,
+        row.balanceAfterCents,
+      ]);
     return { owner, customer, campaign, voucher, token, listHistory };
   }
 
@@ -63,7 +90,9 @@ for (const [targetName, target] of Object.entries(TARGETS)) {
       const { customer } = await createScenario();
 
       expect(await customer.get('/vouchers?status=active')).toMatchObject({
-        items: [{ businessName: 'Café Aurora', color: '#A21C6B', balanceCents: 5000, unavailableReason: null }],
+        items: [
+          { businessName: 'Café Aurora', color: '#A21C6B', balanceCents: 5000, unavailableReason: null },
+        ],
         nextCursor: null,
         summary: { availableCents: 5000, activeCount: 1, usedCount: 0, expiredCount: 0 },
       });
@@ -90,7 +119,8 @@ for (const [targetName, target] of Object.entries(TARGETS)) {
       const { owner, token } = await createScenario();
       const errorCodes = [];
 
-      for (const amountCents of [6000, 1000, 1000]) errorCodes.push((await owner.post('/redeem', { token, amountCents })).code);
+      for (const amountCents of [6000, 1000, 1000])
+        errorCodes.push((await owner.post('/redeem', { token, amountCents })).code);
 
       expect(errorCodes).toEqual(['amount_exceeds_balance', undefined, 'token_expired']);
     });
@@ -123,7 +153,10 @@ for (const [targetName, target] of Object.entries(TARGETS)) {
 
       await owner.patch(`/business/vouchers/${voucher.id}`, { presentationAllowed: false });
 
-      expect(await customer.get(`/vouchers/${voucher.id}`)).toMatchObject({ code: null, unavailableReason: 'presentation_restricted' });
+      expect(await customer.get(`/vouchers/${voucher.id}`)).toMatchObject({
+        code: null,
+        unavailableReason: 'presentation_restricted',
+      });
     });
 
     test('a cancelled voucher is listed as used up', async () => {
@@ -131,7 +164,9 @@ for (const [targetName, target] of Object.entries(TARGETS)) {
 
       await owner.post(`/business/vouchers/${voucher.id}/cancel`);
 
-      expect((await customer.get('/vouchers?status=used')).items).toMatchObject([{ status: 'cancelled', balanceCents: 0 }]);
+      expect((await customer.get('/vouchers?status=used')).items).toMatchObject([
+        { status: 'cancelled', balanceCents: 0 },
+      ]);
     });
 
     test('another business cannot validate the voucher', async () => {
@@ -158,7 +193,11 @@ for (const [targetName, target] of Object.entries(TARGETS)) {
     test('confirming a counter payment issues its voucher', async () => {
       const { owner, customer, campaign } = await createScenario();
       const purchase = await owner.post('/purchases', {
-        amountCents: 10_000, method: 'manual', tenderType: 'cash', customerEmail: customer.email, autoIssue: { campaignId: campaign.id },
+        amountCents: 10_000,
+        method: 'manual',
+        tenderType: 'cash',
+        customerEmail: customer.email,
+        autoIssue: { campaignId: campaign.id },
       });
 
       const { voucherId } = await owner.post(`/purchases/${purchase.id}/confirm`);

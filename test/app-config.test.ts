@@ -10,7 +10,9 @@ const PRODUCTION = { APP_ENV: 'production', API_URL: 'https://api.example.com' }
 afterEach(() => jest.restoreAllMocks());
 
 test.each(['preview', 'production'])('a %s build refuses an API URL that is not https', (APP_ENV) => {
-  expect(() => readConfig({ APP_ENV, API_URL: 'http://api.example.com' })).toThrow(/API_URL must be an https URL/);
+  expect(() => readConfig({ APP_ENV, API_URL: 'http://api.example.com' })).toThrow(
+    /API_URL must be an https URL/,
+  );
 });
 
 test('a production build allows no cleartext traffic', () => {
@@ -21,7 +23,9 @@ test('a production build allows no cleartext traffic', () => {
 });
 
 test('each environment installs as an app of its own', () => {
-  const configs = ['development', 'preview', 'production'].map((APP_ENV) => readConfig({ ...PRODUCTION, APP_ENV }));
+  const configs = ['development', 'preview', 'production'].map((APP_ENV) =>
+    readConfig({ ...PRODUCTION, APP_ENV }),
+  );
 
   expect(new Set(configs.map((config) => config.android.package)).size).toBe(3);
 });

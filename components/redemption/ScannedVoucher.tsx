@@ -14,7 +14,7 @@ import type { BusinessVoucher } from '@/types/api';
 export function ScannedVoucher({ voucher }: { voucher: BusinessVoucher }): ReactElement {
   const { t } = useTranslation();
   const formatters = useFormatters();
-  const phrases = [...summarizeRules(t, formatters, voucher.rules), describeExpiry(t, formatters, voucher)];
+  const phrases = summarizeRules(t, formatters, voucher.rules);
   return (
     <View className="gap-2.5">
       <RowGroup>
@@ -40,6 +40,7 @@ export function ScannedVoucher({ voucher }: { voucher: BusinessVoucher }): React
         {phrases.map((phrase) => (
           <Badge key={phrase} label={phrase} />
         ))}
+        {voucher.rules.expiryDate !== null && <Badge label={describeExpiry(t, formatters, voucher)} />}
       </View>
       {voucher.terms ? (
         <AppText size="xs" color="textMuted">

@@ -1,5 +1,5 @@
 import { useEffect, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import Animated, { ZoomIn } from 'react-native-reanimated';
 import { useServices } from '@/contexts/RuntimeContext';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
@@ -23,6 +23,9 @@ const OUTCOMES = {
   neutral: { outerClass: 'bg-divider', innerClass: 'bg-text-muted', icon: 'remove', iconColor: 'background' },
 } as const;
 
+/** Below this height the circles shrink, so that the receipt under them stays in view. */
+const MIN_REGULAR_HEIGHT = 700;
+
 interface ResultSummaryProps {
   outcome: keyof typeof OUTCOMES;
   icon?: IconName;
@@ -44,6 +47,7 @@ export function ResultSummary({
   hasHaptics = true,
 }: ResultSummaryProps): ReactElement {
   const { haptics } = useServices();
+  const isCompact = useWindowDimensions().height < MIN_REGULAR_HEIGHT;
   const appearance = OUTCOMES[outcome];
   useAnnouncement([title, amountText, message].filter(Boolean).join('. '));
   useEffect(() => {
@@ -53,11 +57,15 @@ export function ResultSummary({
   }, [haptics, hasHaptics, outcome]);
 
   return (
-    <View className="items-center gap-1 pt-6">
-      <View className={`mb-3 size-[120px] items-center justify-center rounded-full ${appearance.outerClass}`}>
+    <View className={`items-center gap-1 ${isCompact ? '' : 'pt-6'}`}>
+      <View
+        className={`items-center justify-center rounded-full ${isCompact ? 'mb-1 size-[72px]' : 'mb-3 size-[120px]'} ${appearance.outerClass}`}
+      >
         <Animated.View key={outcome} entering={ZoomIn.duration(250)}>
-          <View className={`size-20 items-center justify-center rounded-full ${appearance.innerClass}`}>
-            <Icon name={icon ?? appearance.icon} size={44} color={appearance.iconColor} />
+          <View
+            className={`items-center justify-center rounded-full ${isCompact ? 'size-12' : 'size-20'} ${appearance.innerClass}`}
+          >
+            <Icon name={icon ?? appearance.icon} size={isCompact ? 28 : 44} color={appearance.iconColor} />
           </View>
         </Animated.View>
       </View>
@@ -71,7 +79,7 @@ export function ResultSummary({
         {title}
       </AppText>
       {amountText ? (
-        <AppText size="3xl" weight="bold" numberOfLines={1} adjustsFontSizeToFit>
+        <AppText size={isCompact ? '2xl' : '3xl'} weight="bold" numberOfLines={1} adjustsFontSizeToFit>
           {amountText}
         </AppText>
       ) : null}

@@ -4,12 +4,13 @@ import {
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
-import { use, useEffect, useEffectEvent, useRef, type PropsWithChildren, type ReactElement } from 'react';
+import { use, useEffect, useRef, type PropsWithChildren, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard, View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADII } from '@/constants/tokens';
 import { MembershipContext } from '@/contexts/MembershipContext';
+import { useBackHandler } from '@/hooks/useBackHandler';
 import { useColors } from '@/hooks/useColors';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
@@ -33,16 +34,11 @@ export function Sheet({ title, onClose, children }: PropsWithChildren<SheetProps
   const insets = useSafeAreaInsets();
   const membership = use(MembershipContext);
   const sheetRef = useRef<BottomSheetModal>(null);
-  const closeSheet = useEffectEvent(onClose);
+  useBackHandler(onClose);
 
   useEffect(() => {
     Keyboard.dismiss();
     sheetRef.current?.present();
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      closeSheet();
-      return true;
-    });
-    return () => subscription.remove();
   }, []);
 
   return (

@@ -1,7 +1,8 @@
 import { expect, test } from '@playwright/test';
-import { createRepresentative, createVoucherScenario } from '../support/api';
+import { createVoucherScenario } from '../support/api';
 import { findText, press } from '../support/app';
 import { presentVoucher, pressKeys, scanQrCode } from '../support/camera';
+import { createRepresentative } from '../support/team';
 
 test('acceptance 3: partial redeem', async ({ page, browser }) => {
   const scenario = await createVoucherScenario();

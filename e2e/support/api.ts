@@ -97,3 +97,8 @@ export async function createVoucherScenario(
 export async function readInbox(email) {
   return (await createClient({}).get('/dev/inbox.json')).filter((message) => message.to === email);
 }
+
+export async function readSignInCode(email) {
+  const { subject } = (await readInbox(email)).find((message) => /^\d{6} /.test(message.subject));
+  return subject.slice(0, 6);
+}

@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { readInbox } from './api';
+import { readSignInCode } from './api';
 import { API_URL } from './environment';
 
 /** Opens the app at `path`. With `user`, it starts signed in, in the business profile if `user` has one. */
@@ -44,6 +44,5 @@ export async function signInByCode(page, email) {
   await fillField(page, 'E-mail', email);
   await press(page, 'Send code');
   await expect(findText(page, 'Check your e-mail')).toBeVisible();
-  const { subject } = (await readInbox(email)).find((message) => /^\d{6} /.test(message.subject));
-  await fillField(page, '6-digit code', subject.slice(0, 6));
+  await fillField(page, '6-digit code', await readSignInCode(email));
 }

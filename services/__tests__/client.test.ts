@@ -2,7 +2,13 @@ import { createApiClient } from '../api/client';
 
 function createClient(fetch, options = {}) {
   const services = { apiUrl: 'https://api.example.com', fetch };
-  return createApiClient({ services, businessId: null, getToken: () => 'token-1', onRefusal: jest.fn(), ...options });
+  return createApiClient({
+    services,
+    businessId: null,
+    getToken: () => 'token-1',
+    onRefusal: jest.fn(),
+    ...options,
+  });
 }
 
 test('a request carries the session token and the business', async () => {
@@ -11,14 +17,21 @@ test('a request carries the session token and the business', async () => {
   await createClient(fetch, { businessId: 'business-1' }).GET('/dashboard');
 
   const { headers } = fetch.mock.calls[0][0];
-  expect([headers.get('authorization'), headers.get('x-business-id')]).toEqual(['Bearer token-1', 'business-1']);
+  expect([headers.get('authorization'), headers.get('x-business-id')]).toEqual([
+    'Bearer token-1',
+    'business-1',
+  ]);
 });
 
 test('a body that stalls for 10 s is offline', async () => {
   jest.useFakeTimers();
-  const fetch = async (_request, { signal }) => ({ text: () => new Promise((_, reject) => signal.addEventListener('abort', reject)) });
+  const fetch = async (_request, { signal }) => ({
+    text: () => new Promise((_, reject) => signal.addEventListener('abort', reject)),
+  });
 
-  const failure = createClient(fetch).GET('/me').catch((error) => error);
+  const failure = createClient(fetch)
+    .GET('/me')
+    .catch((error) => error);
   await jest.advanceTimersByTimeAsync(10_000);
 
   expect((await failure).code).toBe('offline');
@@ -35,6 +48,8 @@ test('a 401 for an earlier session does not end the current one', async () => {
   const getToken = jest.fn().mockReturnValueOnce('token-1').mockReturnValue('token-2');
   const fetch = async () => new Response('{"code":"unauthenticated"}', { status: 401 });
 
-  await expect(createClient(fetch, { getToken, onRefusal }).GET('/me')).rejects.toMatchObject({ code: 'session_changed' });
+  await expect(createClient(fetch, { getToken, onRefusal }).GET('/me')).rejects.toMatchObject({
+    code: 'session_changed',
+  });
   expect(onRefusal).not.toHaveBeenCalled();
 });

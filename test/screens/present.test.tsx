@@ -22,6 +22,16 @@ test('the countdown starts at the lifetime that the server gave', async () => {
   expect(screen.getByText('New code in 42 s')).toBeOnTheScreen();
 });
 
+test('a tick of the countdown re-renders nothing else', async () => {
+  await presentVoucher();
+  const titleProps = screen.getByText('Café Aurora').props;
+
+  await advanceTime(1000);
+
+  expect(screen.getByText('New code in 59 s')).toBeOnTheScreen();
+  expect(screen.getByText('Café Aurora').props).toBe(titleProps);
+});
+
 test('a phone clock that is an hour fast does not change the countdown', async () => {
   const { customer, device, issueVoucher, launchApp } = createScenario();
   const expiresAt = new Date(Date.now() - 3_540_000).toISOString();

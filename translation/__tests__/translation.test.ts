@@ -5,18 +5,25 @@ import { getErrorMessage } from '../getErrorMessage';
 /** Maps each dotted key to the sorted names of its placeholders. */
 function listPlaceholders(texts, prefix = '') {
   return Object.entries(texts).flatMap(([key, value]) =>
-    typeof value === 'string' ? [[prefix + key, [...new Set(value.match(/{{\w+}}/g))].sort()]] : listPlaceholders(value, `${prefix}${key}.`),
+    typeof value === 'string'
+      ? [[prefix + key, [...new Set(value.match(/{{\w+}}/g))].sort()]]
+      : listPlaceholders(value, `${prefix}${key}.`),
   );
 }
 
 test('both languages have the same keys and placeholders', () => {
-  const [english, portuguese] = ['en', 'pt-BR'].map((locale) => Object.fromEntries(listPlaceholders(collectTexts(locale))));
+  const [english, portuguese] = ['en', 'pt-BR'].map((locale) =>
+    Object.fromEntries(listPlaceholders(collectTexts(locale))),
+  );
 
   expect(portuguese).toEqual(english);
 });
 
 test('plurals work without Intl.PluralRules, which Hermes lacks', () => {
-  const pluralRules = jest.replaceProperty(globalThis, 'Intl', { ...Intl, getCanonicalLocales: Intl.getCanonicalLocales });
+  const pluralRules = jest.replaceProperty(globalThis, 'Intl', {
+    ...Intl,
+    getCanonicalLocales: Intl.getCanonicalLocales,
+  });
   const { t } = createTranslator('pt-BR');
 
   const texts = [1, 2].map((count) => t('common.duration.minutes', { count }));
@@ -38,5 +45,7 @@ test('an unknown reason falls back to the text of the code', () => {
 });
 
 test('an unknown code gets the general text', () => {
-  expect(getErrorMessage(createTranslator('en').t, new ApiError('from_a_newer_server'))).toMatch(/Something went wrong/);
+  expect(getErrorMessage(createTranslator('en').t, new ApiError('from_a_newer_server'))).toMatch(
+    /Something went wrong/,
+  );
 });
