@@ -8,9 +8,6 @@ import { enqueueJobs } from '../../jobs/queue.ts';
 import { getLocalDate } from '../../utils/local-date.ts';
 import { lockLinkedPurchases, setPurchaseLinks } from './purchase-links.ts';
 
-/** PostgreSQL takes 65,535 parameters in a statement. */
-const INSERT_BATCH_SIZE = 2_000;
-
 interface Cancellation {
   reason: Exclude<CancelReason, 'single_use'>;
   actorUserId: string | null;
@@ -29,16 +26,11 @@ export async function recordCancellations(
 ): Promise<void> {
   await lockLinkedPurchases(transaction, condition);
   const isUnexpired = or(isNull(vouchers.expiresAt), gte(vouchers.expiresAt, now));
-  // Few columns, because closing a business holds all of its vouchers in memory.
-  const { id, businessId, campaignId, customerUserId, purchaseId, balanceCents } = vouchers;
   const lockedVouchers = await transaction
     .select({
-      id,
-      businessId,
-      campaignId,
-      customerUserId,
-      purchaseId,
-      balanceCents,
+      id: vouchers.id,
+      balanceCents: vouchers.balanceCents,
+      purchaseId: vouchers.purchaseId,
       timezone: businesses.timezone,
     })
     .from(vouchers)
@@ -53,6 +45,25 @@ export async function recordCancellations(
     .orderBy(vouchers.id)
     .for('no key update', { of: vouchers });
 
+  const entries = lockedVouchers
+    .filter((voucher) => voucher.balanceCents > 0)
+    .map(({ id, timezone }) => ({
+      transactionId: createUuidV7(),
+      voucherId: id,
+      localDate: getLocalDate(now, timezone),
+    }));
+  await transaction.execute(sql`
+    insert into ${transactions} (
+      id, business_id, voucher_id, campaign_id, customer_user_id, type, reason,
+      amount_cents, balance_after_cents, actor_user_id, created_at, local_date
+    )
+    select
+      "transactionId", business_id, id, campaign_id, customer_user_id, 'cancel', ${reason},
+      balance_cents, 0, ${actorUserId}, ${now}, "localDate"
+    from json_to_recordset(${JSON.stringify(entries)}::json)
+      as entries ("transactionId" uuid, "voucherId" uuid, "localDate" date)
+    join ${vouchers} on id = "voucherId"`);
+
   const voucherIds = lockedVouchers.map((voucher) => voucher.id);
   await transaction
     .update(vouchers)
@@ -62,27 +73,8 @@ export async function recordCancellations(
   const purchaseIds = lockedVouchers.flatMap(({ purchaseId }) => purchaseId ?? []);
   await setPurchaseLinks(transaction, purchaseIds, false);
 
-  const ledgerRows = lockedVouchers
-    .filter((voucher) => voucher.balanceCents > 0)
-    .map((voucher) => ({
-      id: createUuidV7(),
-      businessId: voucher.businessId,
-      voucherId: voucher.id,
-      campaignId: voucher.campaignId,
-      customerUserId: voucher.customerUserId,
-      type: 'cancel' as const,
-      reason,
-      amountCents: voucher.balanceCents,
-      balanceAfterCents: 0,
-      actorUserId,
-      createdAt: now,
-      localDate: getLocalDate(now, voucher.timezone),
-    }));
-  for (let offset = 0; offset < ledgerRows.length; offset += INSERT_BATCH_SIZE) {
-    await transaction.insert(transactions).values(ledgerRows.slice(offset, offset + INSERT_BATCH_SIZE));
-  }
   if (reason !== 'account_deleted') {
-    const payloads = ledgerRows.map(({ id }) => ({ transactionId: id }));
+    const payloads = entries.map(({ transactionId }) => ({ transactionId }));
     await enqueueJobs(transaction, 'send_voucher_cancelled', payloads);
   }
 }
