@@ -1,4 +1,4 @@
-import { pino, type DestinationStream, type Logger } from 'pino';
+import { destination as createDestination, pino, type DestinationStream, type Logger } from 'pino';
 
 interface SerializedError {
   type: string;
@@ -20,6 +20,10 @@ function serializeError(error: unknown): SerializedError {
   };
 }
 
-export function createLogger(level: string, destination?: DestinationStream): Logger {
+/** A synchronous write costs less than handing each line to the thread pool, and survives a crash. */
+export function createLogger(
+  level: string,
+  destination: DestinationStream = createDestination({ sync: true }),
+): Logger {
   return pino({ level, serializers: { err: serializeError } }, destination);
 }

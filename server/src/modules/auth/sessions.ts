@@ -1,6 +1,7 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import { and, eq, sql } from 'drizzle-orm';
 import type { Context } from '../../context.ts';
+import { defineBatchedQuery } from '../../db/batching.ts';
 import { definePreparedQuery, type Executor } from '../../db/database.ts';
 import { sessions } from '../../db/schema/auth.ts';
 import { businesses, memberships, type Permission, type Role } from '../../db/schema/businesses.ts';
@@ -27,9 +28,18 @@ export interface Member {
   email: string | null;
 }
 
-const getSessionQuery = definePreparedQuery((executor) =>
-  executor
+interface SessionKey {
+  tokenHash: string;
+  businessId: string | null;
+}
+
+const getSessionsQuery = definePreparedQuery((executor) => {
+  // The subqueries hide the arrays' lengths, for each of which PostgreSQL would plan again.
+  const tokenHashes = sql`array(select unnest(${sql.placeholder('tokenHashes')}::text[]))`;
+  const businessIds = sql`array(select unnest(${sql.placeholder('businessIds')}::uuid[]))`;
+  return executor
     .select({
+      tokenHash: sessions.tokenHash,
       lastUsedAt: sessions.lastUsedAt,
       user: { userId: users.id, displayName: users.displayName, email: users.email },
       membership: {
@@ -45,16 +55,23 @@ const getSessionQuery = definePreparedQuery((executor) =>
       memberships,
       and(
         eq(memberships.userId, sessions.userId),
-        eq(memberships.businessId, sql.placeholder('businessId')),
+        sql`${memberships.businessId} = any(${businessIds})`,
         eq(memberships.status, 'active'),
       ),
     )
     .leftJoin(businesses, eq(businesses.id, memberships.businessId))
-    .where(eq(sessions.tokenHash, sql.placeholder('tokenHash')))
-    .prepare('select_session'),
+    .where(sql`${sessions.tokenHash} = any(${tokenHashes})`)
+    .prepare('select_sessions');
+});
+
+const selectSessionBatch = defineBatchedQuery((database, keys: SessionKey[]) =>
+  getSessionsQuery(database).execute({
+    tokenHashes: keys.map((key) => key.tokenHash),
+    businessIds: keys.map((key) => key.businessId),
+  }),
 );
 
-/** Reads the session and the membership of `businessId` in one query. */
+/** Reads the session and the membership of `businessId`, in a query shared by simultaneous requests. */
 export async function authenticateSession(
   { database, clock }: Context,
   token: string,
@@ -62,19 +79,21 @@ export async function authenticateSession(
 ): Promise<{ session: Session; member: Member | null }> {
   const now = clock.getTime();
   const tokenHash = hashToken(token);
-  const [row] = await getSessionQuery(database).execute({ tokenHash, businessId });
-  if (!row) throw new ApiError('unauthenticated');
+  const batchRows = await selectSessionBatch(database, { tokenHash, businessId });
+  const rows = batchRows.filter((row) => row.tokenHash === tokenHash);
+  if (!rows[0]) throw new ApiError('unauthenticated');
+  const { user, lastUsedAt } = rows[0];
 
-  const idleDays = (now.getTime() - row.lastUsedAt.getTime()) / millisecondsInDay;
+  const idleDays = (now.getTime() - lastUsedAt.getTime()) / millisecondsInDay;
   if (idleDays > SESSION_IDLE_DAYS) throw new ApiError('unauthenticated');
   // Once a day is precise enough, and keeps a write out of almost every request.
   if (idleDays >= 1)
     await database.update(sessions).set({ lastUsedAt: now }).where(eq(sessions.tokenHash, tokenHash));
 
-  const { user, membership, business } = row;
+  const { membership, business } = rows.find((row) => row.business?.businessId === businessId) ?? {};
   return {
     session: { tokenHash, userId: user.userId },
-    member: membership && business && { ...user, ...membership, ...business },
+    member: membership && business ? Object.assign({}, user, membership, business) : null,
   };
 }
 

@@ -96,9 +96,9 @@ export async function recordRedemption(
   const id = createUuidV7();
   try {
     const [row] = await getRedemptionStatement(database).execute({
-      ...entry,
       redeemId: id,
       remainderId: createUuidV7(),
+      ...entry,
     });
     return row ? { id, balanceAfterCents: row.balanceAfterCents } : null;
   } catch (error) {

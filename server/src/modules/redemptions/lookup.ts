@@ -81,7 +81,7 @@ export async function lookUpCredential(
     })
     .then(getOnlyRow);
   const record =
-    voucher && customer && campaignName !== null ? { ...business, voucher, campaignName, customer } : null;
+    voucher && customer && campaignName !== null ? { voucher, campaignName, customer, ...business } : null;
   return { tokenHash, token, record, previousDebit };
 }
 

@@ -67,24 +67,24 @@ async function attemptRedemption(
     localDate,
   };
   const ledgerRow = await recordRedemption(context.database, {
-    ...debit,
-    ...idempotency,
     tokenHash: lookup.tokenHash,
     now,
+    ...debit,
+    ...idempotency,
   });
   if (!ledgerRow) return null;
 
   const transaction = {
-    ...debit,
-    ...ledgerRow,
     businessId: member.businessId,
     type: 'redeem' as const,
     reason: null,
     reversesTransactionId: null,
     reversedType: null,
     createdAt: now,
+    ...debit,
+    ...ledgerRow,
   };
-  return serializeDebitReceipt({ ...record, transaction, actor: member, isReversed: false }, member, now);
+  return serializeDebitReceipt({ transaction, actor: member, isReversed: false, ...record }, member, now);
 }
 
 export async function redeemVoucher(

@@ -90,12 +90,12 @@ export function serializeBusinessTransaction(
 ): BusinessTransaction {
   const { transaction, voucher, customer, actor } = record;
   return {
-    ...serializeTransaction(record),
     actorUserId: transaction.actorUserId,
     actorName: actor?.displayName ?? actor?.email ?? null,
     customer: describeCustomer(customer, voucher.isCustomerEmailVisible),
     codeLastFour: voucher.code.slice(-4),
     canReverse: findReversalRefusal(record, member, now) === null,
+    ...serializeTransaction(record),
   };
 }
 

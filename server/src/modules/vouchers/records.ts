@@ -95,10 +95,10 @@ export function serializeVoucher(
 export function serializeBusinessVoucher(record: VoucherRecord, now: Date): BusinessVoucher {
   const { voucher, customer } = record;
   return {
-    ...serializeVoucher(record, now),
     codeLastFour: voucher.code.slice(-4),
     customer: describeCustomer(customer, voucher.isCustomerEmailVisible),
     purchaseId: voucher.purchaseId,
     issuedBy: voucher.issuedBy,
+    ...serializeVoucher(record, now),
   };
 }

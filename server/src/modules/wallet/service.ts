@@ -67,7 +67,7 @@ function expandStatusFilter(status: VoucherStatus | undefined): readonly Voucher
 
 function serializeCustomerVoucher(record: VoucherRecord, now: Date): CustomerVoucher {
   const { presentationAllowed, code } = record.voucher;
-  return { ...serializeVoucher(record, now), code: presentationAllowed ? code : null };
+  return { code: presentationAllowed ? code : null, ...serializeVoucher(record, now) };
 }
 
 export async function listWallet(
