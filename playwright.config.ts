@@ -33,7 +33,11 @@ export default defineConfig({
     contextOptions: { reducedMotion: 'reduce' },
     launchOptions: { executablePath: findChromium() },
   },
-  projects: [{ name: 'flows', testMatch: '*.spec.ts' }, ...screenshotProjects],
+  projects: [
+    { name: 'flows', testMatch: '*.spec.ts' },
+    { name: 'bench', testMatch: '*.bench.ts' },
+    ...screenshotProjects,
+  ],
   webServer: [
     {
       command: 'node --import tsx dev/run-temporary.ts',
