@@ -106,8 +106,7 @@ export function ImportReview({
             <ListRow
               key={email}
               title={email}
-              subtitle={t('imports.row', { rowNumber })}
-              value={formatMoney(valueCents)}
+              subtitle={`${formatMoney(valueCents)} · ${t('imports.row', { rowNumber })}`}
             />
           ))}
         </RowGroup>

@@ -11,6 +11,7 @@ import { ResultSummary } from '@/components/ui/ResultSummary';
 import { ListScreen } from '@/components/ui/Screen';
 import { SCREEN_PADDING } from '@/constants/tokens';
 import type { ImportProblem } from '@/types/api';
+import { FileExample } from './FileExample';
 
 function ProblemRow({ problem }: { problem: ImportProblem }): ReactElement {
   const { t } = useTranslation();
@@ -59,7 +60,7 @@ export function ProblemList({
           </RowGroupItem>
         )}
         ListHeaderComponent={
-          <View className="-mt-4 pb-5">
+          <View className="-mt-4 gap-6 pb-5">
             <ResultSummary
               outcome="failure"
               icon="alert"
@@ -70,6 +71,7 @@ export function ProblemList({
               }
               message={fileProblem ? t(`imports.problems.${fileProblem.code}`) : t('imports.nothingIssued')}
             />
+            {fileProblem && <FileExample />}
           </View>
         }
         style={{ flex: 1 }}

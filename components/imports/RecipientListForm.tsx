@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Controller, useWatch, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { CampaignField } from '@/components/campaigns/CampaignField';
 import { Button } from '@/components/ui/Button';
 import { FilterChips } from '@/components/ui/FilterChips';
@@ -8,7 +9,7 @@ import { FooterNote } from '@/components/ui/FooterNote';
 import { Header } from '@/components/ui/Header';
 import { FormScreen } from '@/components/ui/Screen';
 import { SubmitStatus } from '@/components/ui/SubmitStatus';
-import { EMAIL_INPUT_PROPS, TextField } from '@/components/ui/TextField';
+import { TextField } from '@/components/ui/TextField';
 import { findSelectedCampaign, useIssuableCampaigns } from '@/hooks/campaigns/useIssuableCampaigns';
 import type { RecipientList } from '@/hooks/imports/useBulkIssue';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -112,10 +113,10 @@ export function RecipientListForm({ form, review }: RecipientListFormProps): Rea
           }}
           render={({ field, fieldState }) => (
             <TextField
-              {...EMAIL_INPUT_PROPS}
               {...field}
               multiline
-              maxLength={undefined}
+              autoCapitalize="none"
+              autoCorrect={false}
               style={{ height: TEXT_HEIGHT }}
               label={t('imports.text.label')}
               placeholder={t('imports.text.placeholder')}
@@ -125,7 +126,9 @@ export function RecipientListForm({ form, review }: RecipientListFormProps): Rea
           )}
         />
       )}
-      <FooterNote>{t('imports.reviewFirst')}</FooterNote>
+      <View className="-mb-8 mt-auto">
+        <FooterNote>{t('imports.reviewFirst')}</FooterNote>
+      </View>
     </FormScreen>
   );
 }

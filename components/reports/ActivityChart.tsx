@@ -43,11 +43,11 @@ function SeriesChart({ report, field }: { report: Report; field: keyof typeof SE
       <AppText size="xs" color="textMuted">
         {peakText}
       </AppText>
-      <View className="mb-1.5 mt-3 h-20 flex-row items-end gap-[3px]">
+      <View className="mb-1.5 mt-3 h-20 flex-row items-end justify-between gap-[3px]">
         {intervals.map((interval) => (
           <View
             key={interval.from}
-            className={`min-h-[3px] flex-1 rounded ${interval[field] > 0 ? SERIES[field].barClass : 'bg-divider'}`}
+            className={`min-h-[3px] max-w-14 flex-1 rounded ${interval[field] > 0 ? SERIES[field].barClass : 'bg-divider'}`}
             style={{ height: `${(100 * interval[field]) / Math.max(peakCents, 1)}%` }}
           />
         ))}

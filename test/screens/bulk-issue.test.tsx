@@ -135,7 +135,7 @@ describe('the review', () => {
 
     await reviewPastedList();
 
-    expect(screen.getByText(/save it as CSV/)).toBeOnTheScreen();
+    expect(screen.getByText(/Save it as CSV/)).toBeOnTheScreen();
   });
 
   test('going back keeps the pasted text', async () => {

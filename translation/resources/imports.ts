@@ -50,9 +50,9 @@ export const imports = defineResources(
     existingRecipients_other:
       '{{count, number}} people already got a voucher from this campaign and would get another.',
     deferredMails_one:
-      '{{count}} e-mail goes out later: new customers get up to 500 a day. The voucher works right away.',
+      '{{count}} e-mail goes out later: we send up to 500 a day to people new to Valinho. The voucher works right away.',
     deferredMails_other:
-      '{{count, number}} e-mails go out later: new customers get up to 500 a day. The vouchers work right away.',
+      '{{count, number}} e-mails go out later: we send up to 500 a day to people new to Valinho. The vouchers work right away.',
     issue_one: 'Issue {{count}} voucher',
     issue_other: 'Issue {{count, number}} vouchers',
     confirm: {
@@ -89,7 +89,7 @@ export const imports = defineResources(
     unreadableList: 'We cannot use this list',
     changeList: 'Change the list',
     problems: {
-      workbook_file: 'This is a workbook. In your spreadsheet app, save it as CSV and choose that file.',
+      workbook_file: 'This is a workbook, such as .xlsx. Save it as CSV and choose the new file.',
       binary_file: 'This is not a CSV file. In your spreadsheet app, save the list as CSV.',
       no_recipients: 'It has no addresses. Add at least one.',
       too_many_rows: 'It has more than 10,000 rows. Split it into smaller lists.',
@@ -157,9 +157,9 @@ export const imports = defineResources(
     existingRecipients_other:
       '{{count, number}} pessoas já receberam um vale desta campanha e receberiam outro.',
     deferredMails_one:
-      '{{count}} e-mail sai depois: enviamos até 500 por dia a clientes novos. O vale funciona na hora.',
+      '{{count}} e-mail sai depois: enviamos até 500 por dia a quem nunca usou o Valinho. O vale funciona na hora.',
     deferredMails_other:
-      '{{count, number}} e-mails saem depois: enviamos até 500 por dia a clientes novos. Os vales funcionam na hora.',
+      '{{count, number}} e-mails saem depois: enviamos até 500 por dia a quem nunca usou o Valinho. Os vales funcionam na hora.',
     issue_one: 'Emitir {{count}} vale',
     issue_other: 'Emitir {{count, number}} vales',
     confirm: {
@@ -197,7 +197,7 @@ export const imports = defineResources(
     changeList: 'Alterar a lista',
     problems: {
       workbook_file:
-        'Esta é uma pasta de trabalho. No app de planilhas, salve como CSV e escolha esse arquivo.',
+        'Esta planilha está em outro formato, como .xlsx. Salve como CSV e escolha o novo arquivo.',
       binary_file: 'Este arquivo não é um CSV. No app de planilhas, salve a lista como CSV.',
       no_recipients: 'Ela não tem nenhum e-mail. Inclua pelo menos um.',
       too_many_rows: 'Ela passa de 10.000 linhas. Divida em listas menores.',

@@ -40,9 +40,9 @@ export const reports = defineResources(
       showChart: 'Show chart',
     },
     byCampaign: 'By campaign',
-    campaignSummary_other: '{{amount}} owed · {{count, number}} issued',
+    campaignSummary_other: '{{amount}} owed · {{count, number}}\u00A0issued',
     campaignSummary_zero: '{{amount}} owed',
-    campaignSummary_one: '{{amount}} owed · {{count}} issued',
+    campaignSummary_one: '{{amount}} owed · {{count}}\u00A0issued',
     upcomingExpiry: {
       title: 'Expires in the next 30 days',
       vouchers_zero: 'No voucher expires by {{date}}',
@@ -109,9 +109,9 @@ export const reports = defineResources(
       showChart: 'Ver gráfico',
     },
     byCampaign: 'Por campanha',
-    campaignSummary_other: 'Saldo de {{amount}} · {{count, number}} emitidos',
+    campaignSummary_other: 'Saldo de {{amount}} · {{count, number}}\u00A0emitidos',
     campaignSummary_zero: 'Saldo de {{amount}}',
-    campaignSummary_one: 'Saldo de {{amount}} · {{count}} emitido',
+    campaignSummary_one: 'Saldo de {{amount}} · {{count}}\u00A0emitido',
     upcomingExpiry: {
       title: 'Vence nos próximos 30 dias',
       vouchers_zero: 'Nenhum vale vence até {{date}}',
