@@ -31,3 +31,19 @@ export function readIdempotency(config: Config, { headers, body }: IdempotentReq
 export function assertSameRequest(stored: Pick<Idempotency, 'requestHash'>, received: Idempotency): void {
   if (stored.requestHash !== received.requestHash) throw new ApiError('idempotency_key_reused');
 }
+
+/**
+ * Handles the `error` of a write that may be a repeat, which fails on the unique key, or earlier if
+ * the state has changed since. Returns the record of the first request, or else throws `error`.
+ */
+export async function replayOrRethrow<Row extends Pick<Idempotency, 'requestHash'>>(
+  error: unknown,
+  idempotency: Idempotency,
+  queryByKey: (idempotencyKey: string) => Promise<Row[]>,
+): Promise<Row> {
+  if (idempotency.idempotencyKey === null) throw error;
+  const [row] = await queryByKey(idempotency.idempotencyKey);
+  if (!row) throw error;
+  assertSameRequest(row, idempotency);
+  return row;
+}

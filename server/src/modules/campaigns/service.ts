@@ -3,7 +3,7 @@ import type { Context } from '../../context.ts';
 import { getOnlyRow, runInTransaction, type Executor } from '../../db/database.ts';
 import { campaigns, type CampaignRow } from '../../db/schema/campaigns.ts';
 import { ApiError, requireRecord } from '../../errors.ts';
-import { assertSameRequest, NO_IDEMPOTENCY, type Idempotency } from '../../utils/idempotency.ts';
+import { NO_IDEMPOTENCY, replayOrRethrow } from '../../utils/idempotency.ts';
 import { getLocalDate } from '../../utils/local-date.ts';
 import type { Member } from '../auth/sessions.ts';
 import { lockOpenBusiness } from '../businesses/service.ts';
@@ -21,23 +21,11 @@ async function lockCampaign(transaction: Executor, member: Member, campaignId: s
   return requireRecord(campaign);
 }
 
-async function findReplayedCampaignId(
-  { database }: Context,
-  member: Member,
-  idempotency: Idempotency,
-): Promise<string | undefined> {
-  if (idempotency.idempotencyKey === null) return undefined;
-  const [campaign] = await database
-    .select({ id: campaigns.id, requestHash: campaigns.requestHash })
+function queryCampaignsByKey({ database }: Context, member: Member, idempotencyKey: string) {
+  return database
+    .select()
     .from(campaigns)
-    .where(
-      and(
-        eq(campaigns.businessId, member.businessId),
-        eq(campaigns.idempotencyKey, idempotency.idempotencyKey),
-      ),
-    );
-  if (campaign) assertSameRequest(campaign, idempotency);
-  return campaign?.id;
+    .where(and(eq(campaigns.businessId, member.businessId), eq(campaigns.idempotencyKey, idempotencyKey)));
 }
 
 export async function createCampaign(
@@ -65,10 +53,10 @@ export async function createCampaign(
     assertConsistentDates(values);
     return getOnlyRow(await transaction.insert(campaigns).values(values).returning({ id: campaigns.id })).id;
   }).catch(async (error: unknown) => {
-    // A repeated request fails on the unique key, or earlier if its dates have passed since.
-    const replayedCampaignId = await findReplayedCampaignId(context, member, idempotency);
-    if (replayedCampaignId === undefined) throw error;
-    return replayedCampaignId;
+    const campaign = await replayOrRethrow(error, idempotency, (key) =>
+      queryCampaignsByKey(context, member, key),
+    );
+    return campaign.id;
   });
   return getCampaign(context, member, campaignId);
 }

@@ -6,7 +6,7 @@ import { users } from '../../db/schema/users.ts';
 import { vouchers } from '../../db/schema/vouchers.ts';
 import { ApiError } from '../../errors.ts';
 import { countDeferredMails } from '../../mail/delivery.ts';
-import { assertSameRequest, type Idempotency } from '../../utils/idempotency.ts';
+import { replayOrRethrow, type Idempotency } from '../../utils/idempotency.ts';
 import type { Member } from '../auth/sessions.ts';
 import { recordIssues, type VoucherTemplate } from '../ledger/issue.ts';
 import { findOrCreateUsers } from '../users/service.ts';
@@ -79,24 +79,17 @@ export async function previewImport(
   };
 }
 
-async function findReplayedResult(
-  { database }: Context,
-  member: Member,
-  idempotency: Idempotency,
-): Promise<ImportResult | undefined> {
-  if (idempotency.idempotencyKey === null) return undefined;
-  const [row] = await database
+function queryImportsByKey({ database }: Context, member: Member, idempotencyKey: string) {
+  return database
     .select()
     .from(imports)
     .where(
       and(
         eq(imports.businessId, member.businessId),
         eq(imports.actorUserId, member.userId),
-        eq(imports.idempotencyKey, idempotency.idempotencyKey),
+        eq(imports.idempotencyKey, idempotencyKey),
       ),
     );
-  if (row) assertSameRequest(row, idempotency);
-  return row && { ...row, errors: [] };
 }
 
 /** Issues to every recipient or to none. */
@@ -140,9 +133,9 @@ export async function issueImport(
     }
     return { ...totals, errors: [] };
   }).catch(async (error: unknown) => {
-    // A repeated request fails on the unique key, or earlier if the campaign has changed since.
-    const replayedResult = await findReplayedResult(context, member, idempotency);
-    if (!replayedResult) throw error;
-    return replayedResult;
+    const result = await replayOrRethrow(error, idempotency, (key) =>
+      queryImportsByKey(context, member, key),
+    );
+    return { ...result, errors: [] };
   });
 }

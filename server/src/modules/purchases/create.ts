@@ -3,7 +3,7 @@ import type { Context } from '../../context.ts';
 import { getOnlyRow, runInTransaction, type Executor } from '../../db/database.ts';
 import { purchases } from '../../db/schema/purchases.ts';
 import { ApiError } from '../../errors.ts';
-import { assertSameRequest, type Idempotency } from '../../utils/idempotency.ts';
+import { replayOrRethrow, type Idempotency } from '../../utils/idempotency.ts';
 import type { Member } from '../auth/sessions.ts';
 import { lockOpenBusiness } from '../businesses/service.ts';
 import { resolveCustomer } from '../customers/service.ts';
@@ -82,24 +82,17 @@ async function insertPurchase(
   return purchase.id;
 }
 
-async function findReplayedPurchaseId(
-  { database }: Context,
-  member: Member,
-  idempotency: Idempotency,
-): Promise<string | undefined> {
-  if (idempotency.idempotencyKey === null) return undefined;
-  const [purchase] = await database
+function queryPurchasesByKey({ database }: Context, member: Member, idempotencyKey: string) {
+  return database
     .select()
     .from(purchases)
     .where(
       and(
         eq(purchases.businessId, member.businessId),
         eq(purchases.createdBy, member.userId),
-        eq(purchases.idempotencyKey, idempotency.idempotencyKey),
+        eq(purchases.idempotencyKey, idempotencyKey),
       ),
     );
-  if (purchase) assertSameRequest(purchase, idempotency);
-  return purchase?.id;
 }
 
 /** Returns the purchase, after asking the provider for its link if it still needs one. */
@@ -140,10 +133,10 @@ export async function createPurchase(
   const purchaseId = await runInTransaction(context.database, (transaction) =>
     insertPurchase(transaction, member, newPurchase, idempotency, context.clock.getTime()),
   ).catch(async (error: unknown) => {
-    // A repeated request fails on the unique key, or earlier if the campaign has closed since.
-    const replayedPurchaseId = await findReplayedPurchaseId(context, member, idempotency);
-    if (replayedPurchaseId === undefined) throw error;
-    return replayedPurchaseId;
+    const purchase = await replayOrRethrow(error, idempotency, (key) =>
+      queryPurchasesByKey(context, member, key),
+    );
+    return purchase.id;
   });
   return ensurePaymentLink(context, member.businessId, purchaseId);
 }

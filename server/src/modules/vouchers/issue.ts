@@ -2,7 +2,7 @@ import { and, eq } from 'drizzle-orm';
 import type { Context } from '../../context.ts';
 import { getOnlyRow, runInTransaction } from '../../db/database.ts';
 import { transactions } from '../../db/schema/transactions.ts';
-import { assertSameRequest, type Idempotency } from '../../utils/idempotency.ts';
+import { replayOrRethrow, type Idempotency } from '../../utils/idempotency.ts';
 import type { Member } from '../auth/sessions.ts';
 import { resolveCustomer } from '../customers/service.ts';
 import { recordIssues } from '../ledger/issue.ts';
@@ -11,25 +11,18 @@ import { getVoucherRecord, serializeBusinessVoucher } from './records.ts';
 import type { BusinessVoucher, NewVoucher } from './schemas.ts';
 import { loadVoucherTemplate } from './template.ts';
 
-async function findReplayedVoucherId(
-  { database }: Context,
-  member: Member,
-  idempotency: Idempotency,
-): Promise<string | undefined> {
-  if (idempotency.idempotencyKey === null) return undefined;
-  const [issue] = await database
-    .select({ voucherId: transactions.voucherId, requestHash: transactions.requestHash })
+function queryIssuesByKey({ database }: Context, member: Member, idempotencyKey: string) {
+  return database
+    .select()
     .from(transactions)
     .where(
       and(
         eq(transactions.businessId, member.businessId),
         eq(transactions.actorUserId, member.userId),
         eq(transactions.type, 'issue'),
-        eq(transactions.idempotencyKey, idempotency.idempotencyKey),
+        eq(transactions.idempotencyKey, idempotencyKey),
       ),
     );
-  if (issue) assertSameRequest(issue, idempotency);
-  return issue?.voucherId;
 }
 
 export async function issueVoucher(
@@ -48,10 +41,8 @@ export async function issueVoucher(
     const recipient = { ...customer, ...idempotency, valueCents, purchaseId };
     return getOnlyRow(await recordIssues(transaction, template, member.userId, [recipient]));
   }).catch(async (error: unknown) => {
-    // A repeated request fails on the unique key, or earlier if the campaign has closed since.
-    const replayedVoucherId = await findReplayedVoucherId(context, member, idempotency);
-    if (replayedVoucherId === undefined) throw error;
-    return replayedVoucherId;
+    const issue = await replayOrRethrow(error, idempotency, (key) => queryIssuesByKey(context, member, key));
+    return issue.voucherId;
   });
 
   return serializeBusinessVoucher(
