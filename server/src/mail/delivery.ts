@@ -43,8 +43,12 @@ async function getDailyLimitCheck({ database }: Context, businessId: string): Pr
   return { limit: MAILS_TO_UNVERIFIED_ADDRESSES, subject: owner?.userId ?? businessId };
 }
 
-/** Throws only when a retry can succeed. */
-async function sendMail({ mailer, logger }: Context, job: Job, message: MailMessage): Promise<void> {
+/** Sends the e-mail of the running `job`, and throws only when a retry can succeed. */
+export async function sendJobMail(
+  { mailer, logger }: Context,
+  job: Job,
+  message: MailMessage,
+): Promise<void> {
   try {
     await mailer.sendMail(message);
   } catch (error) {
@@ -62,7 +66,7 @@ export async function sendOrDeferMail(
   job: Job,
   { businessId, recipient, message }: BusinessMail,
 ): Promise<void> {
-  if (recipient.firstSignedInAt !== null) return sendMail(context, job, message);
+  if (recipient.firstSignedInAt !== null) return sendJobMail(context, job, message);
 
   const check = await getDailyLimitCheck(context, businessId);
   try {
@@ -74,7 +78,7 @@ export async function sendOrDeferMail(
   }
 
   try {
-    await sendMail(context, job, message);
+    await sendJobMail(context, job, message);
   } catch (error) {
     await refundAttempt(context, check);
     throw error;

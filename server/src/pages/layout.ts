@@ -17,10 +17,8 @@ interface PageField {
   error?: string;
 }
 
-/** Sent by POST, so its route needs `@fastify/formbody`. */
+/** Sent by POST to the page's own URL, as `application/x-www-form-urlencoded`. */
 export interface PageForm {
-  /** Defaults to the page's own URL. */
-  action?: string;
   hiddenValues?: Record<string, string>;
   field?: PageField;
   submitLabel: string;
@@ -97,7 +95,7 @@ Valinho
 {{#each paragraphs}}<p>{{this}}</p>{{/each}}
 {{#if listItems}}<ul>{{#each listItems}}<li>{{this}}</li>{{/each}}</ul>{{/if}}
 {{#with form}}
-<form method="post"{{#if action}} action="{{action}}"{{/if}}>
+<form method="post">
 {{#each hiddenValues}}<input type="hidden" name="{{@key}}" value="{{this}}">{{/each}}
 {{#with field}}
 <label for="field">{{label}}</label>

@@ -26,7 +26,7 @@ export async function registerOpenApi(app: FastifyInstance): Promise<void> {
       const { access = 'public' } = document.route.config ?? {};
       const schema = {
         ...document.schema,
-        description: `Access: ${[access].flat().join(' or ')}.`,
+        description: `Access: ${[access].flat().join(' or ')}. ${document.schema?.description ?? ''}`.trim(),
         security: getSecurityRequirements(access),
         response: { ...(document.schema?.response as object), default: errorResponseSchema },
       };

@@ -9,9 +9,17 @@ export const textSchema = z
   .normalize('NFC')
   .trim();
 
+/** Direction controls would reverse the text that follows a name, such as an e-mail's amount. */
+const INVISIBLE_CHARACTERS = /[\p{Bidi_Control}\u200b\u2060]/gu;
+
 /** One line of 1 to 80 characters. Runs of white space and control characters become one space. */
 export const nameSchema = textSchema
-  .overwrite((name) => name.replace(/[\s\p{Control}]+/gu, ' ').trim())
+  .overwrite((name) =>
+    name
+      .replace(INVISIBLE_CHARACTERS, '')
+      .replace(/[\s\p{Control}]+/gu, ' ')
+      .trim(),
+  )
   .min(1)
   .max(80);
 

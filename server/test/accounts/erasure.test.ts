@@ -1,11 +1,11 @@
 import { eq, sql } from 'drizzle-orm';
-import { expect, test, vi } from 'vitest';
+import { expect, test } from 'vitest';
 import { findSignInCode } from '../../dev/memory-mailer.ts';
-import { runInTransaction } from '../../src/db/database.ts';
 import { businesses, memberships } from '../../src/db/schema/businesses.ts';
-import { users } from '../../src/db/schema/users.ts';
 import { vouchers } from '../../src/db/schema/vouchers.ts';
 import { eraseAccount } from '../../src/modules/accounts/erasure.ts';
+import { CASH, createPurchaseScenario } from '../purchases/scenario.ts';
+import { holdLock } from '../support/concurrency.ts';
 import {
   createCampaign,
   createOwner,
@@ -49,28 +49,15 @@ async function findTablesContaining(text) {
   return matchingNames;
 }
 
-function waitUntilBlocked(expectedCount) {
-  return vi.waitUntil(
-    async () => {
-      const { rowCount } = await server.database.execute(
-        sql`select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`,
-      );
-      return rowCount === expectedCount;
-    },
-    { timeout: 10_000 },
-  );
-}
-
-/** Starts `operations` so that they get the user's row lock in the given order, and returns their results. */
-async function runInLockOrder(user, operations) {
+/** Starts `operations` so that they get a row's lock in the given order, and returns their results. */
+async function runInLockOrder(tableName, { id }, operations) {
+  const lock = await holdLock(server, `select from ${tableName} where id = $1 for update`, [id]);
   const pendingResults = [];
-  await runInTransaction(server.database, async (transaction) => {
-    await transaction.select().from(users).where(eq(users.id, user.id)).for('update');
-    for (const operation of operations) {
-      pendingResults.push(operation());
-      await waitUntilBlocked(pendingResults.length);
-    }
-  });
+  for (const operation of operations) {
+    pendingResults.push(operation());
+    await lock.waitForBlockedQueries(pendingResults.length);
+  }
+  await lock.release();
   return Promise.all(pendingResults);
 }
 
@@ -221,7 +208,11 @@ test.each([
     const issue = () => owner.post('/vouchers', { campaignId: campaign.id, ...recipient });
     const erase = () => eraseAccount(server.context, customer.id);
 
-    await runInLockOrder(customer, testCase.firstOperation === 'issue' ? [issue, erase] : [erase, issue]);
+    await runInLockOrder(
+      'users',
+      customer,
+      testCase.firstOperation === 'issue' ? [issue, erase] : [erase, issue],
+    );
 
     const rows = await server.database
       .select()
@@ -236,7 +227,7 @@ test('a sign-in just before the erasure loses its session', async () => {
   await requestDeletionUntilDue(user);
   const code = await requestSignInCode(user.email);
 
-  const [signIn] = await runInLockOrder(user, [
+  const [signIn] = await runInLockOrder('users', user, [
     () => server.anonymous.post('/auth/verify', { email: user.email, code }),
     () => eraseAccount(server.context, user.id),
   ]);
@@ -250,10 +241,23 @@ test('a sign-in during the erasure opens a new account', async () => {
   await requestDeletionUntilDue(user);
   const code = await requestSignInCode(user.email);
 
-  const [, signIn] = await runInLockOrder(user, [
+  const [, signIn] = await runInLockOrder('users', user, [
     () => eraseAccount(server.context, user.id),
     () => server.anonymous.post('/auth/verify', { email: user.email, code }),
   ]);
 
   expect(getSuccessBody(signIn).user.id).not.toBe(user.id);
+});
+
+test("an erasure and a parallel refund of the user's purchase both succeed", async () => {
+  const { customer, purchase, decide } = await createPurchaseScenario(server, { ...CASH, isConfirmed: true });
+  await requestDeletionUntilDue(customer);
+
+  const [refund] = await runInLockOrder('purchases', purchase, [
+    () => decide('refund'),
+    () => eraseAccount(server.context, customer.id),
+  ]);
+
+  expect(getSuccessBody(refund).status).toBe('refunded');
+  expect((await customer.get('/me')).status).toBe(401);
 });

@@ -20,6 +20,14 @@ test('an update is stored in normalized form', async () => {
   });
 });
 
+test('a name loses its direction controls', async () => {
+  const user = await createUser(server);
+
+  const response = await user.patch('/me', { displayName: '\u202aMarina\u202c Souza\u202e' });
+
+  expect(response.body.user.displayName).toBe('Marina Souza');
+});
+
 test('null removes the phone and leaves the other fields', async () => {
   const user = await createUser(server, { displayName: 'Marina Souza', phone: '+5531988880000' });
 
@@ -37,6 +45,7 @@ test('an empty update changes nothing', async () => {
 
 test.each([
   { displayName: ' ' },
+  { displayName: '\u200b' },
   { displayName: 'a'.repeat(81) },
   { phone: '123' },
   { email: 'a@example.com' },

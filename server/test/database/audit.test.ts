@@ -1,5 +1,7 @@
 import { expect, test } from 'vitest';
-import { findLedgerDiscrepancies } from '../../src/modules/ledger/audit.ts';
+import { findLedgerDiscrepancies, findWrongPurchaseLinks } from '../../src/modules/ledger/audit.ts';
+import { cacheDailyMovements, findWrongCachedDays } from '../../src/modules/reports/movement-cache.ts';
+import { CASH, createPurchaseScenario } from '../purchases/scenario.ts';
 import { spawnScript } from '../support/processes.ts';
 import { createVoucherScenario } from '../support/scenarios.ts';
 import { startTestServer } from '../support/server.ts';
@@ -50,13 +52,56 @@ test.each([
   });
 });
 
+test.each([
+  { isConfirmed: true, hasVoucher: false },
+  { isConfirmed: false, hasVoucher: true },
+])(
+  'hasVoucher $hasVoucher is wrong for an auto-issue with isConfirmed $isConfirmed',
+  async ({ isConfirmed, hasVoucher }) => {
+    const { id: purchaseId, businessId } = (
+      await createPurchaseScenario(corruptServer, { ...CASH, isConfirmed })
+    ).purchase;
+
+    await corruptServer.database.$client.query('update purchases set has_voucher = $1 where id = $2', [
+      hasVoucher,
+      purchaseId,
+    ]);
+
+    expect(await findWrongPurchaseLinks(corruptServer.database)).toContainEqual({ purchaseId, businessId });
+  },
+);
+
+test.each([
+  ['update daily_movements set redeemed_cents = redeemed_cents + 1', '2027-03-11'],
+  ['delete from daily_movements', '2027-03-10'],
+])('%s makes the cached day %s wrong', async (statement, localDate) => {
+  const { database, clock, context } = corruptServer;
+  const { owner, redeem } = await createVoucherScenario(corruptServer);
+  const { businessId } = owner;
+  clock.setTime('2027-03-11T15:00:00Z');
+  await redeem(1000);
+  clock.setTime('2027-03-12T15:00:00Z');
+  await cacheDailyMovements(context);
+
+  await database.$client.query(`${statement} where business_id = $1 and local_date = $2`, [
+    businessId,
+    localDate,
+  ]);
+
+  const wrongDays = await findWrongCachedDays(database, clock.getTime());
+  expect(wrongDays.filter((day) => day.businessId === businessId)).toEqual([{ businessId, localDate }]);
+});
+
 test('the command exits with 0 for a consistent ledger', async () => {
   await createVoucherWithHistory(cleanServer);
+  await createPurchaseScenario(cleanServer, { ...CASH, isConfirmed: true });
+  cleanServer.clock.setTime('2027-03-11T15:00:00Z');
+  await cacheDailyMovements(cleanServer.context);
 
   const { exitCode, outputLines } = runAuditCommand(cleanServer);
 
   expect(await exitCode).toBe(0);
-  expect(outputLines).toContain('Vouchers checked: 1. With a discrepancy: 0.');
+  expect(outputLines).toContain('Vouchers checked: 2. Discrepancies: 0.');
 });
 
 test('the command names an inconsistent voucher and exits with 1', async () => {

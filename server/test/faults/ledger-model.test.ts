@@ -3,7 +3,7 @@ import { asc, eq } from 'drizzle-orm';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { transactions } from '../../src/db/schema/transactions.ts';
-import { findLedgerDiscrepancies } from '../../src/modules/ledger/audit.ts';
+import { findLedgerDiscrepancies, findWrongPurchaseLinks } from '../../src/modules/ledger/audit.ts';
 import { createMaintenanceTasks } from '../../src/modules/maintenance/tasks.ts';
 import { getOutcome } from '../support/concurrency.ts';
 import { createCampaign, createOwner, createUser, getSuccessBody } from '../support/scenarios.ts';
@@ -181,6 +181,7 @@ async function runSteps(firstVoucherParameters, steps) {
     await expectServerToMatchModel(state);
   }
   expect(await findLedgerDiscrepancies(server.database)).toEqual([]);
+  expect(await findWrongPurchaseLinks(server.database)).toEqual([]);
 }
 
 test('random operations keep the server equal to the model', { timeout: RUN_COUNT * 30_000 }, async () => {

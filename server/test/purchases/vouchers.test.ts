@@ -121,6 +121,16 @@ test('a voucher given up by an account deletion is not owed again', async () => 
   expect((await readPurchase()).isVoucherPending).toBe(false);
 });
 
+test('a voucher cancelled for a mistyped address is still owed after that address is erased', async () => {
+  const { customer, purchase, notify, readPurchase } = await createPurchaseScenario(server);
+  await notify('approved');
+  await cancelVoucher(purchase, 'cancelled_by_business');
+
+  await eraseUser(customer);
+
+  expect((await readPurchase()).isVoucherPending).toBe(true);
+});
+
 test('a cancelled voucher can be replaced', async () => {
   const { purchase, notify, linkVoucher, readPurchase } = await createPurchaseScenario(server);
   await notify('approved');

@@ -1,7 +1,7 @@
 import { eq } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 import { dailyMovements } from '../../src/db/schema/movements.ts';
-import { cacheDailyMovements } from '../../src/modules/reports/movements.ts';
+import { cacheDailyMovements } from '../../src/modules/reports/movement-cache.ts';
 import { createVoucherScenario, getSuccessBody } from '../support/scenarios.ts';
 import { startTestServer } from '../support/server.ts';
 import { readReport } from './support.ts';

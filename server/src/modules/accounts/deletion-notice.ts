@@ -1,6 +1,8 @@
 import { and, eq, isNotNull } from 'drizzle-orm';
+import type { Job } from 'graphile-worker';
 import type { Context } from '../../context.ts';
 import { users, type Locale } from '../../db/schema/users.ts';
+import { sendJobMail } from '../../mail/delivery.ts';
 import { MAIL_FORMATS } from '../../mail/formats.ts';
 import { composeMail, DEFAULT_LOCALE } from '../../mail/layout.ts';
 import { DELETION_TEXTS } from './deletion-texts.ts';
@@ -25,7 +27,7 @@ export function describePendingDeletion(
 }
 
 /** Ignores `emailNotificationsEnabled`: this e-mail is how a user learns of a request that is not theirs. */
-export async function sendDeletionNotice(context: Context, userId: string): Promise<void> {
+export async function sendDeletionNotice(context: Context, job: Job, userId: string): Promise<void> {
   const [user] = await context.database
     .select()
     .from(users)
@@ -38,5 +40,5 @@ export async function sendDeletionNotice(context: Context, userId: string): Prom
     heading: DELETION_TEXTS[locale].pendingHeading,
     paragraphs: describePendingDeletion(await previewDeletion(context, userId), locale),
   });
-  await context.mailer.sendMail(message);
+  await sendJobMail(context, job, message);
 }

@@ -7,6 +7,7 @@ import { vouchers } from '../../db/schema/vouchers.ts';
 import { enqueueJobs } from '../../jobs/queue.ts';
 import { deleteUserSessions } from '../auth/sessions.ts';
 import { recordCancellations } from '../ledger/cancel.ts';
+import { lockLinkedPurchases } from '../ledger/purchase-links.ts';
 import { WITHDRAWAL_PERIOD_MS } from './withdrawal-period.ts';
 
 function isErasureDue(now: Date): SQL | undefined {
@@ -53,7 +54,10 @@ export async function eraseAccount({ database, clock }: Context, userId: string)
   const now = clock.getTime();
 
   await runInTransaction(database, async (transaction) => {
+    const isHeldByUser = eq(vouchers.customerUserId, userId);
     const businessIds = await lockMemberBusinesses(transaction, userId);
+    // Before the user, whom a refund locks through a foreign key while it holds the purchase.
+    await lockLinkedPurchases(transaction, isHeldByUser);
     // FOR UPDATE waits for each open issue, invitation and sign-in of the user, so the statements
     // below see their rows. Later ones wait in turn, and then no longer find the user.
     const [user] = await transaction
@@ -63,7 +67,7 @@ export async function eraseAccount({ database, clock }: Context, userId: string)
       .for('update');
     if (!user) return;
 
-    await recordCancellations(transaction, eq(vouchers.customerUserId, userId), {
+    await recordCancellations(transaction, isHeldByUser, {
       reason: 'account_deleted',
       actorUserId: null,
       now,

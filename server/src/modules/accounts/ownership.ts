@@ -3,13 +3,13 @@ import type { Context } from '../../context.ts';
 import { runInTransaction, type Executor } from '../../db/database.ts';
 import { businesses, memberships, PERMISSIONS } from '../../db/schema/businesses.ts';
 import { campaigns } from '../../db/schema/campaigns.ts';
-import { purchases } from '../../db/schema/purchases.ts';
 import { users } from '../../db/schema/users.ts';
 import { vouchers } from '../../db/schema/vouchers.ts';
 import { ApiError, requireRecord } from '../../errors.ts';
 import type { Member } from '../auth/sessions.ts';
 import { assertCanBecomeOwner, lockOpenBusiness } from '../businesses/service.ts';
 import { recordCancellations } from '../ledger/cancel.ts';
+import { countPendingPurchases } from '../purchases/queries.ts';
 import type { Account } from '../users/schemas.ts';
 import { getAccount } from '../users/service.ts';
 import type { OwnershipOptions } from './schemas.ts';
@@ -20,13 +20,6 @@ function isActiveRepresentative(businessId: string): SQL | undefined {
     eq(memberships.businessId, businessId),
     eq(memberships.role, 'representative'),
     eq(memberships.status, 'active'),
-  );
-}
-
-async function countPendingPurchases(executor: Executor, businessId: string): Promise<number> {
-  return executor.$count(
-    purchases,
-    and(eq(purchases.businessId, businessId), eq(purchases.status, 'pending')),
   );
 }
 

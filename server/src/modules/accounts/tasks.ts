@@ -17,6 +17,6 @@ export function createAccountTasks(context: Context): TaskList {
   return {
     erase_due_accounts: () => queueDueErasures(context),
     erase_account: ({ userId }) => eraseAccount(context, userId),
-    send_deletion_notice: ({ userId }) => sendDeletionNotice(context, userId),
+    send_deletion_notice: ({ userId }, { job }) => sendDeletionNotice(context, job, userId),
   };
 }

@@ -1,4 +1,5 @@
-import { and, count, eq, sql, type SQL } from 'drizzle-orm';
+import { and, count, eq, type SQL } from 'drizzle-orm';
+import { selectSum } from '../../db/aggregates.ts';
 import { getOnlyRow, type Executor } from '../../db/database.ts';
 import { vouchers } from '../../db/schema/vouchers.ts';
 import { selectEffectiveStatus } from '../vouchers/records.ts';
@@ -9,7 +10,7 @@ export function sumActiveVouchers(executor: Executor, condition: SQL, now: Date)
   return executor
     .select({
       voucherCount: count(),
-      balanceCents: sql`coalesce(sum(${vouchers.balanceCents}), 0)`.mapWith(Number),
+      balanceCents: selectSum(vouchers.balanceCents),
     })
     .from(vouchers)
     .where(and(condition, eq(selectEffectiveStatus(now), 'active')))

@@ -1,11 +1,11 @@
-import { and, eq, isNotNull, isNull } from 'drizzle-orm';
+import { and, eq, isNotNull } from 'drizzle-orm';
 import type { Context } from '../../context.ts';
 import type { Executor } from '../../db/database.ts';
 import { users } from '../../db/schema/users.ts';
 import { ApiError, requireRecord } from '../../errors.ts';
 import type { Member } from '../auth/sessions.ts';
 import { enforceRateLimits, type RateLimit } from '../rate-limits/service.ts';
-import { findOrCreateUsers } from '../users/service.ts';
+import { findOrCreateUsers, lockUnerasedUser } from '../users/service.ts';
 import { maskEmail, shortenName } from './privacy.ts';
 import type { Contact, CustomerMatch } from './schemas.ts';
 
@@ -56,11 +56,7 @@ export async function resolveCustomer(
     return { customerUserId: getUserId(customerEmail), isCustomerEmailVisible: true };
   }
   if (customerUserId !== undefined && customerEmail === undefined) {
-    const [user] = await transaction
-      .select({ id: users.id })
-      .from(users)
-      .where(and(eq(users.id, customerUserId), isNull(users.erasedAt)))
-      .for('key share');
+    const user = await lockUnerasedUser(transaction, customerUserId);
     return { customerUserId: requireRecord(user).id, isCustomerEmailVisible: false };
   }
   throw new ApiError('invalid_request', {

@@ -1,14 +1,13 @@
 import { and, between, eq, sql } from 'drizzle-orm';
 import type { Context } from '../../context.ts';
 import { campaigns } from '../../db/schema/campaigns.ts';
-import { purchases } from '../../db/schema/purchases.ts';
 import { transactions } from '../../db/schema/transactions.ts';
 import { vouchers } from '../../db/schema/vouchers.ts';
 import { addLocalDays, getLocalDate } from '../../utils/local-date.ts';
 import type { Member } from '../auth/sessions.ts';
 import { listCampaigns } from '../campaigns/queries.ts';
 import type { Campaign } from '../campaigns/schemas.ts';
-import { listPurchases } from '../purchases/queries.ts';
+import { countPendingPurchases, listPurchases } from '../purchases/queries.ts';
 import type { DailyTotal, Dashboard } from './schemas.ts';
 
 const CHART_DAY_COUNT = 7;
@@ -53,10 +52,7 @@ async function getPurchaseSection(
   const [awaitingVoucher, awaitingPayment, pendingPurchaseCount] = await Promise.all([
     listPurchases(context, businessId, { voucher: 'pending', limit: PENDING_PURCHASE_COUNT }),
     listPurchases(context, businessId, { status: 'pending', limit: PENDING_PURCHASE_COUNT }),
-    context.database.$count(
-      purchases,
-      and(eq(purchases.businessId, businessId), eq(purchases.status, 'pending')),
-    ),
+    countPendingPurchases(context.database, businessId),
   ]);
   return { pendingPurchases: [...awaitingVoucher.items, ...awaitingPayment.items], pendingPurchaseCount };
 }

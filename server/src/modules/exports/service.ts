@@ -1,6 +1,7 @@
 import type { Readable } from 'node:stream';
 import type { Context } from '../../context.ts';
 import type { Locale } from '../../db/schema/users.ts';
+import { DEFAULT_LOCALE } from '../../mail/layout.ts';
 import { getLocalDate } from '../../utils/local-date.ts';
 import type { Member } from '../auth/sessions.ts';
 import { createPeriod, type Period } from '../reports/period.ts';
@@ -25,7 +26,7 @@ export async function createExportStream(
 ): Promise<Readable> {
   const now = clock.getTime();
   const period = createPeriod(query.from ?? EARLIEST_DATE, query.to ?? getLocalDate(now, timezone));
-  const locale = query.locale ?? (await getAccount(database, userId)).user.locale ?? 'pt-BR';
+  const locale = query.locale ?? (await getAccount(database, userId)).user.locale ?? DEFAULT_LOCALE;
   // Swedish dates and times are ISO 8601.
   const instantFormat = new Intl.DateTimeFormat('sv', {
     timeZone: timezone,

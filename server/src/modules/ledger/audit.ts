@@ -1,5 +1,6 @@
-import { sql } from 'drizzle-orm';
+import { and, eq, exists, ne, sql } from 'drizzle-orm';
 import type { Executor } from '../../db/database.ts';
+import { purchases } from '../../db/schema/purchases.ts';
 import { transactions } from '../../db/schema/transactions.ts';
 import { vouchers } from '../../db/schema/vouchers.ts';
 
@@ -53,4 +54,19 @@ export async function findLedgerDiscrepancies(executor: Executor): Promise<Discr
     select id as "voucherId", business_id as "businessId", failed_checks as "failedChecks"
     from results where cardinality(failed_checks) > 0 order by id`);
   return rows;
+}
+
+/** The purchases whose `hasVoucher` differs from their vouchers. */
+export function findWrongPurchaseLinks(
+  executor: Executor,
+): Promise<{ purchaseId: string; businessId: string }[]> {
+  const linkedVouchers = executor
+    .select({ id: vouchers.id })
+    .from(vouchers)
+    .where(and(eq(vouchers.purchaseId, purchases.id), ne(vouchers.status, 'cancelled')));
+  return executor
+    .select({ purchaseId: purchases.id, businessId: purchases.businessId })
+    .from(purchases)
+    .where(ne(purchases.hasVoucher, exists(linkedVouchers)))
+    .orderBy(purchases.id);
 }

@@ -5,7 +5,7 @@ import type { Context } from '../../context.ts';
 import { rateLimitCounters, sessions, signInCodes } from '../../db/schema/auth.ts';
 import { presentTokens, vouchers } from '../../db/schema/vouchers.ts';
 import { SESSION_IDLE_DAYS } from '../auth/sessions.ts';
-import { cacheDailyMovements } from '../reports/movements.ts';
+import { cacheDailyMovements } from '../reports/movement-cache.ts';
 
 declare global {
   namespace GraphileWorker {

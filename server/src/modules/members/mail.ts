@@ -20,7 +20,7 @@ const ABILITIES: Record<Locale, Record<Permission | 'dashboard', string>> = {
     dashboard: 'ver os totais do dia',
     issue: 'emitir vales',
     validate: 'validar vales',
-    purchases: 'registrar compras',
+    purchases: 'registrar vendas',
     campaigns: 'gerenciar campanhas',
   },
 };
@@ -46,7 +46,7 @@ export const INVITATION_MAILS: Record<Locale, (details: InvitationDetails) => Ma
     paragraphs: [
       `Você vai poder ${formatAbilities('pt-BR', permissions)}.`,
       `Para aceitar ou recusar, abra o app Valinho e entre com ${email}.`,
-      'Se você não conhece essa empresa, ignore este e-mail. Nada muda se você não aceitar.',
+      'Se você não conhece esse estabelecimento, ignore este e-mail. Nada muda se você não aceitar.',
     ],
   }),
 };

@@ -25,6 +25,5 @@ export const teamMemberSchema = membershipSchema
   .meta({ id: 'TeamMember', description: "A membership as the business's owner sees it." });
 
 export type NewInvitation = z.output<typeof newInvitationSchema>;
-export type MemberUpdate = z.output<typeof memberUpdateSchema>;
 export type MemberQuery = z.output<typeof memberQuerySchema>;
 export type TeamMember = z.output<typeof teamMemberSchema>;

@@ -1,9 +1,10 @@
 import { and, eq, ne } from 'drizzle-orm';
 import type { Context } from '../../context.ts';
-import { businesses, memberships, type MembershipRow } from '../../db/schema/businesses.ts';
+import { memberships, type MembershipRow } from '../../db/schema/businesses.ts';
 import { ApiError, requireRecord } from '../../errors.ts';
 import type { Member } from '../auth/sessions.ts';
 import type { Membership } from '../users/schemas.ts';
+import { listMemberships } from '../users/service.ts';
 import { getTeamMember } from './queries.ts';
 import type { TeamMember } from './schemas.ts';
 
@@ -76,12 +77,8 @@ export async function changeOwnMembership(
     .set({ status: to })
     .where(and(isOwnMembership, eq(memberships.role, 'representative'), eq(memberships.status, from)));
 
-  const [row] = await database
-    .select({ membership: memberships, businessName: businesses.name, timezone: businesses.timezone })
-    .from(memberships)
-    .innerJoin(businesses, eq(businesses.id, memberships.businessId))
-    .where(isOwnMembership);
-  const { membership, ...business } = requireRecord(row);
+  const [row] = await listMemberships(database, isOwnMembership);
+  const membership = requireRecord(row);
   assertRepresentative(membership);
   if (membership.status !== to) {
     throw new ApiError('invalid_state', {
@@ -89,5 +86,5 @@ export async function changeOwnMembership(
       reason: refusalReason,
     });
   }
-  return { ...membership, ...business };
+  return membership;
 }

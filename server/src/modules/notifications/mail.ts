@@ -92,7 +92,7 @@ function createPortugueseTexts(): CustomerMailTexts {
   const cancellationCauses: CancellationCauses = {
     purchase_failed: 'O pagamento não foi concluído.',
     purchase_refunded: 'A compra foi reembolsada.',
-    business_closed: 'A empresa encerrou a conta no Valinho.',
+    business_closed: 'O estabelecimento encerrou a conta no Valinho.',
   };
   return {
     openAppLabel: 'Abrir o Valinho',
@@ -116,13 +116,13 @@ function createPortugueseTexts(): CustomerMailTexts {
       subject: `Seu vale de ${businessName} foi cancelado`,
       heading: 'Seu vale foi cancelado',
       details: [
-        { label: 'Empresa', value: businessName },
+        { label: 'Estabelecimento', value: businessName },
         { label: 'Vale', value: campaignName },
         { label: 'Saldo cancelado', value: formatMoney(transaction.amountCents) },
       ],
       paragraphs: [
         transaction.reason && cancellationCauses[transaction.reason],
-        'O vale não pode mais ser usado. Se você não esperava por isso, fale com a empresa.',
+        'O vale não pode mais ser usado. Se você não esperava por isso, fale com o estabelecimento.',
       ],
     }),
     describeDebit: ({ transaction, voucher, businessName, campaignName, timezone, isReversed }) => ({
@@ -140,8 +140,8 @@ function createPortugueseTexts(): CustomerMailTexts {
       paragraphs: [
         voucher.singleUse && 'Este vale é de uso único, por isso não fica saldo.',
         isReversed
-          ? 'A empresa já estornou este débito, e o valor voltou para o seu vale.'
-          : 'O caixa digitou o código do seu vale. Se não foi você, fale com a empresa ainda hoje: um débito só pode ser estornado no dia em que foi feito.',
+          ? 'O estabelecimento já estornou este débito, e o valor voltou para o seu vale.'
+          : 'O caixa digitou o código do seu vale. Se não foi você, fale com o estabelecimento ainda hoje: um débito só pode ser estornado no dia em que foi feito.',
       ],
     }),
     describeExpiry: ({ voucher, businessName, campaignName }, expiryDate) => ({

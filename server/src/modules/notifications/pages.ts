@@ -64,7 +64,7 @@ export const NOTIFICATION_PAGES: Record<Locale, NotificationPages> = {
     },
     appStoreLabel: 'Baixar na App Store',
     playStoreLabel: 'Baixar no Google Play',
-    missingStoresText: 'Pergunte à empresa que enviou o vale onde baixar o app.',
+    missingStoresText: 'Pergunte ao estabelecimento que enviou o vale onde baixar o app.',
     unsubscribeForm: {
       heading: 'Parar os e-mails sobre seus vales?',
       paragraphs: [

@@ -1,4 +1,4 @@
-import { eq } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import type { Context } from '../../context.ts';
 import { runInTransaction } from '../../db/database.ts';
 import { purchases, type PurchaseRow, type PurchaseStatus } from '../../db/schema/purchases.ts';
@@ -45,8 +45,8 @@ export async function applyOwnerDecision(
 ): Promise<Purchase> {
   const now = context.clock.getTime();
   await runInTransaction(context.database, async (transaction) => {
-    const lockedPurchase = await lockPurchase(transaction, purchaseId, now);
-    if (lockedPurchase.purchase.businessId !== owner.businessId) throw new ApiError('not_found');
+    const isOwnPurchase = and(eq(purchases.businessId, owner.businessId), eq(purchases.id, purchaseId));
+    const lockedPurchase = await lockPurchase(transaction, isOwnPurchase, now);
     assertOwnerTransition(lockedPurchase.purchase, status);
     await advancePurchase(transaction, lockedPurchase, status, { actorUserId: owner.userId, now });
   });
@@ -62,7 +62,7 @@ export async function applyNotification(
   const status = NOTIFIED_STATUSES[type];
 
   await runInTransaction(database, async (transaction) => {
-    const lockedPurchase = await lockPurchase(transaction, data.purchaseId, now);
+    const lockedPurchase = await lockPurchase(transaction, eq(purchases.id, data.purchaseId), now);
     const { purchase } = lockedPurchase;
     // The stored id is null when the notification arrives before createPaymentLink returns.
     const expectedPaymentId = purchase.providerPaymentId ?? data.paymentId;

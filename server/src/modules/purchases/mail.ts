@@ -12,7 +12,7 @@ export const PIX_KEY_CHANGE_MAILS: Record<
       pixKey === null
         ? `${businessName} no longer has a Pix key in Valinho, so counter payments show no Pix code.`
         : `Pix payments at the counter of ${businessName} now go to this key: ${pixKey}`,
-      'If you did not do this, open Valinho now, go to Account, then Pix at the counter, and correct the key.',
+      'If you did not do this, open Valinho now, go to Account, then Pix key, and correct the key.',
     ],
   }),
   'pt-BR': (businessName, pixKey) => ({
@@ -22,7 +22,7 @@ export const PIX_KEY_CHANGE_MAILS: Record<
       pixKey === null
         ? `${businessName} não tem mais chave Pix no Valinho, e os pagamentos no balcão ficam sem código Pix.`
         : `Os pagamentos por Pix no balcão de ${businessName} agora vão para esta chave: ${pixKey}`,
-      'Se não foi você, abra o Valinho agora, vá em Conta, depois em Pix no balcão, e corrija a chave.',
+      'Se não foi você, abra o Valinho agora, vá em Conta, depois em Chave Pix, e corrija a chave.',
     ],
   }),
 };

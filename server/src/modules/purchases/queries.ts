@@ -1,10 +1,12 @@
 import { and, desc, eq, inArray, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import type { Context } from '../../context.ts';
+import type { Executor } from '../../db/database.ts';
 import { createPage, isAfterCursor, type Page, type PageQuery } from '../../db/pagination.ts';
 import { businesses } from '../../db/schema/businesses.ts';
 import { campaigns } from '../../db/schema/campaigns.ts';
 import { purchases, type PurchaseRow } from '../../db/schema/purchases.ts';
+import { transactions } from '../../db/schema/transactions.ts';
 import { users } from '../../db/schema/users.ts';
 import { vouchers } from '../../db/schema/vouchers.ts';
 import { requireRecord } from '../../errors.ts';
@@ -13,13 +15,19 @@ import { selectEffectiveStatus } from '../vouchers/records.ts';
 import { createPixPayload } from './pix.ts';
 import type { Purchase, PurchaseQuery } from './schemas.ts';
 
-/** A voucher that its holder gave up by deleting their account is not owed again. */
-const HAS_NO_ERASED_HOLDER = sql`not exists (
+/**
+ * A voucher that its holder gave up by deleting their account is not owed again. One that was
+ * cancelled before that, such as for a mistyped address, still is.
+ */
+const HAS_NO_FORFEITED_VOUCHER = sql`not exists (
   select from ${vouchers} join ${users} on ${users.id} = ${vouchers.customerUserId}
-  where ${vouchers.purchaseId} = ${purchases.id} and ${users.erasedAt} is not null)`;
+  where ${vouchers.purchaseId} = ${purchases.id} and ${users.erasedAt} is not null and not exists (
+    select from ${transactions}
+    where ${transactions.voucherId} = ${vouchers.id}
+      and ${transactions.reason} in ('cancelled_by_business', 'purchase_failed')))`;
 
-export const IS_VOUCHER_PENDING = sql<boolean>`(${purchases.status} = 'confirmed'
-  and ${purchases.autoIssueCampaignId} is not null and not ${purchases.hasVoucher} and ${HAS_NO_ERASED_HOLDER})`;
+const IS_VOUCHER_PENDING = sql<boolean>`(${purchases.status} = 'confirmed'
+  and ${purchases.autoIssueCampaignId} is not null and not ${purchases.hasVoucher} and ${HAS_NO_FORFEITED_VOUCHER})`;
 
 export const IS_LINKABLE = sql<boolean>`((${purchases.status} = 'confirmed'
   or (${purchases.status} = 'pending' and ${purchases.method} = 'manual')) and not ${purchases.hasVoucher})`;
@@ -140,4 +148,11 @@ export async function getPurchase(
 ): Promise<Purchase> {
   const page = await queryPurchases(context, businessId, eq(purchases.id, purchaseId), { limit: 1 });
   return requireRecord(page.items[0]);
+}
+
+export async function countPendingPurchases(executor: Executor, businessId: string): Promise<number> {
+  return executor.$count(
+    purchases,
+    and(eq(purchases.businessId, businessId), eq(purchases.status, 'pending')),
+  );
 }

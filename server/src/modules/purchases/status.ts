@@ -1,4 +1,4 @@
-import { and, eq, gt, isNull, ne, or } from 'drizzle-orm';
+import { and, eq, gt, ne, or, type SQL } from 'drizzle-orm';
 import { getOnlyRow, type Executor } from '../../db/database.ts';
 import {
   PURCHASE_STATUSES,
@@ -6,11 +6,11 @@ import {
   type PurchaseRow,
   type PurchaseStatus,
 } from '../../db/schema/purchases.ts';
-import { users } from '../../db/schema/users.ts';
 import { vouchers } from '../../db/schema/vouchers.ts';
 import { ApiError, requireRecord } from '../../errors.ts';
 import { recordCancellations } from '../ledger/cancel.ts';
 import { recordIssues, type VoucherTemplate } from '../ledger/issue.ts';
+import { lockUnerasedUser } from '../users/service.ts';
 import { loadVoucherTemplate } from '../vouchers/template.ts';
 import { IS_LINKABLE, isRecipientEmailVisible } from './queries.ts';
 
@@ -43,10 +43,9 @@ async function findAutoIssueTemplate(
 /** Locks the purchase after its business and campaign, which is the order that an issue uses. */
 export async function lockPurchase(
   transaction: Executor,
-  purchaseId: string,
+  isRequestedRow: SQL | undefined,
   now: Date,
 ): Promise<LockedPurchase> {
-  const isRequestedRow = eq(purchases.id, purchaseId);
   const [unlockedPurchase] = await transaction.select().from(purchases).where(isRequestedRow);
   const template = await findAutoIssueTemplate(transaction, requireRecord(unlockedPurchase), now);
   const rows = await transaction.select().from(purchases).where(isRequestedRow).for('no key update');
@@ -83,11 +82,7 @@ async function issuePurchasedVoucher(
   const isDelivered = or(ne(vouchers.status, 'cancelled'), gt(vouchers.redeemedCents, 0));
   if ((await transaction.$count(vouchers, and(eq(vouchers.purchaseId, purchaseId), isDelivered))) > 0) return;
 
-  const [recipient] = await transaction
-    .select({ id: users.id })
-    .from(users)
-    .where(and(eq(users.id, autoIssueUserId), isNull(users.erasedAt)))
-    .for('key share');
+  const recipient = await lockUnerasedUser(transaction, autoIssueUserId);
   if (!recipient) return;
 
   await recordIssues(transaction, template, purchase.createdBy, [

@@ -4,6 +4,7 @@ import type { Context } from '../../context.ts';
 import { getOnlyRow } from '../../db/database.ts';
 import { businesses } from '../../db/schema/businesses.ts';
 import { users } from '../../db/schema/users.ts';
+import { sendJobMail } from '../../mail/delivery.ts';
 import { composeMail, DEFAULT_LOCALE } from '../../mail/layout.ts';
 import { PIX_KEY_CHANGE_MAILS } from './mail.ts';
 import { serializePixSettings } from './pix.ts';
@@ -16,9 +17,10 @@ declare global {
   }
 }
 
-export function createPurchaseTasks({ database, mailer }: Context): TaskList {
+export function createPurchaseTasks(context: Context): TaskList {
+  const { database } = context;
   return {
-    async send_pix_key_change_mail({ businessId, userId }) {
+    async send_pix_key_change_mail({ businessId, userId }, { job }) {
       const business = getOnlyRow(
         await database.select().from(businesses).where(eq(businesses.id, businessId)),
       );
@@ -27,7 +29,7 @@ export function createPurchaseTasks({ database, mailer }: Context): TaskList {
 
       const locale = owner.locale ?? DEFAULT_LOCALE;
       const content = PIX_KEY_CHANGE_MAILS[locale](business.name, serializePixSettings(business).pixKey);
-      await mailer.sendMail(composeMail(owner.email, locale, content));
+      await sendJobMail(context, job, composeMail(owner.email, locale, content));
     },
   };
 }

@@ -14,7 +14,7 @@ export interface RateLimit {
 
 export interface RateLimitCheck {
   limit: RateLimit;
-  /** Whose attempts are counted: an e-mail address, an IP address or a membership id. */
+  /** Whose attempts are counted: an e-mail address, an IP address or a user id. */
   subject: string;
 }
 

@@ -1,15 +1,9 @@
-import { subHours } from 'date-fns';
-import { and, eq, inArray, lt, max, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
-import type { Context } from '../../context.ts';
+import { and, eq, inArray, lt, max, sql, type SQL } from 'drizzle-orm';
+import { selectSum } from '../../db/aggregates.ts';
 import { getOnlyRow, type Executor } from '../../db/database.ts';
-import { businesses } from '../../db/schema/businesses.ts';
 import { dailyMovements } from '../../db/schema/movements.ts';
 import { transactions } from '../../db/schema/transactions.ts';
 import { vouchers } from '../../db/schema/vouchers.ts';
-import { addLocalDays, getLocalDate } from '../../utils/local-date.ts';
-
-/** Longer than any transaction that started before midnight can take to commit. */
-const CACHE_DELAY_HOURS = 1;
 
 const NO_MOVEMENT = {
   issuedCents: 0,
@@ -59,11 +53,7 @@ export function hasExpiredBalance(now: Date): SQL | undefined {
   return and(inArray(vouchers.status, ['active', 'expired']), lt(vouchers.expiresAt, now));
 }
 
-export function selectSum(column: SQLWrapper): SQL<number> {
-  return sql`coalesce(sum(${column}), 0)`.mapWith(Number);
-}
-
-async function getLastCachedDate(executor: Executor, businessId: string): Promise<string> {
+export async function getLastCachedDate(executor: Executor, businessId: string): Promise<string> {
   const rows = await executor
     .select({ localDate: max(dailyMovements.localDate) })
     .from(dailyMovements)
@@ -72,7 +62,7 @@ async function getLastCachedDate(executor: Executor, businessId: string): Promis
 }
 
 /** Computes the rows of `dailyMovements`, with its columns in its order, for the days after `afterDate`. */
-function selectMovementsAfter({ businessId, to, now }: History, afterDate: string): SQL {
+export function selectMovementsAfter({ businessId, to, now }: History, afterDate: string): SQL {
   return sql`
     select
       ${businessId}::uuid, local_date, campaign_id,
@@ -95,22 +85,6 @@ function selectMovementsAfter({ businessId, to, now }: History, afterDate: strin
         and ${hasExpiredBalance(now)}
     ) as entries
     group by local_date, campaign_id`;
-}
-
-/** Extends each business's cache through its latest day that has ended. */
-export async function cacheDailyMovements({ database, clock }: Context): Promise<void> {
-  const now = clock.getTime();
-  const businessRows = await database
-    .select({ businessId: businesses.id, timezone: businesses.timezone })
-    .from(businesses);
-  for (const { businessId, timezone } of businessRows) {
-    const to = addLocalDays(getLocalDate(subHours(now, CACHE_DELAY_HOURS), timezone), -1);
-    const newRows = selectMovementsAfter(
-      { businessId, to, now },
-      await getLastCachedDate(database, businessId),
-    );
-    await database.execute(sql`insert into ${dailyMovements} ${newRows} on conflict do nothing`);
-  }
 }
 
 /** Totals the history by campaign, in the intervals that begin at `startDates`. */

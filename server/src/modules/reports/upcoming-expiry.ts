@@ -1,8 +1,8 @@
 import { and, between, count, eq, gte } from 'drizzle-orm';
+import { selectSum } from '../../db/aggregates.ts';
 import { getOnlyRow, type Executor } from '../../db/database.ts';
 import { vouchers } from '../../db/schema/vouchers.ts';
 import { addLocalDays } from '../../utils/local-date.ts';
-import { selectSum } from './movements.ts';
 import type { UpcomingExpiry } from './schemas.ts';
 
 const UPCOMING_EXPIRY_DAY_COUNT = 30;

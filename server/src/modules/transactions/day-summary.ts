@@ -1,5 +1,6 @@
 import { and, desc, eq, not, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../../context.ts';
+import { selectSum } from '../../db/aggregates.ts';
 import { transactions } from '../../db/schema/transactions.ts';
 import { users } from '../../db/schema/users.ts';
 import { ApiError } from '../../errors.ts';
@@ -11,9 +12,7 @@ import type { DaySummary } from './schemas.ts';
 function selectSubtotal(condition: SQL | undefined): { count: SQL<number>; totalCents: SQL<number> } {
   return {
     count: sql`count(*) filter (where ${condition})`.mapWith(Number),
-    totalCents: sql`coalesce(sum(${transactions.amountCents}) filter (where ${condition}), 0)`.mapWith(
-      Number,
-    ),
+    totalCents: selectSum(transactions.amountCents, condition),
   };
 }
 

@@ -8,7 +8,10 @@ import { ApiError } from '../../errors.ts';
 import { getErasureDueAt } from '../accounts/withdrawal-period.ts';
 import type { Account, Membership, UserUpdate } from './schemas.ts';
 
-export async function listMemberships(executor: Executor, ...conditions: SQL[]): Promise<Membership[]> {
+export async function listMemberships(
+  executor: Executor,
+  ...conditions: (SQL | undefined)[]
+): Promise<Membership[]> {
   const rows = await executor
     .select({ membership: memberships, businessName: businesses.name, timezone: businesses.timezone })
     .from(memberships)
@@ -51,6 +54,19 @@ export async function updateUser(
       .where(and(eq(users.id, userId), isNull(users.erasedAt)));
   }
   return getAccount(database, userId);
+}
+
+/** Returns undefined for an erased user. The row stays locked against erasure until `transaction` ends. */
+export async function lockUnerasedUser(
+  transaction: Executor,
+  userId: string,
+): Promise<{ id: string } | undefined> {
+  const [user] = await transaction
+    .select({ id: users.id })
+    .from(users)
+    .where(and(eq(users.id, userId), isNull(users.erasedAt)))
+    .for('key share');
+  return user;
 }
 
 const getUserUpsert = definePreparedQuery((executor) => {

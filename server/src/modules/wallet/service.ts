@@ -1,6 +1,7 @@
 import { and, desc, eq, lt, sql } from 'drizzle-orm';
 import { MAX as MAX_UUID } from 'uuid';
 import type { Context } from '../../context.ts';
+import { selectSum } from '../../db/aggregates.ts';
 import { definePreparedQuery, getOnlyRow } from '../../db/database.ts';
 import { createPage, isAfterCursor, type Page } from '../../db/pagination.ts';
 import { transactions } from '../../db/schema/transactions.ts';
@@ -47,10 +48,7 @@ const getWalletPageQuery = definePreparedQuery((executor) =>
 const getWalletSummaryQuery = definePreparedQuery((executor) =>
   executor
     .select({
-      availableCents:
-        sql`coalesce(sum(${vouchers.balanceCents}) filter (where ${effectiveStatus} = 'active'), 0)`.mapWith(
-          Number,
-        ),
+      availableCents: selectSum(vouchers.balanceCents, eq(effectiveStatus, 'active')),
       activeCount: sql`count(*) filter (where ${effectiveStatus} = 'active')`.mapWith(Number),
       usedCount: sql`count(*) filter (where ${vouchers.status} in ('used', 'cancelled'))`.mapWith(Number),
       expiredCount: sql`count(*) filter (where ${effectiveStatus} = 'expired')`.mapWith(Number),
