@@ -1,14 +1,10 @@
-import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
-import { RowGroup } from '@/components/ui/Card';
 import { Header } from '@/components/ui/Header';
-import { ListRow } from '@/components/ui/ListRow';
 import { FormScreen } from '@/components/ui/Screen';
-import { Section } from '@/components/ui/Section';
 import { SubmitStatus } from '@/components/ui/SubmitStatus';
 import { convertToBusinessBody, type BusinessFormValues } from '@/hooks/businesses/businessForm';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
@@ -57,16 +53,6 @@ export function BusinessSettingsForm({ business }: { business: Business }): Reac
       <FormProvider {...form}>
         <BusinessFields fixedTimezone={business.isTimezoneFixed ? business.timezone : undefined} />
       </FormProvider>
-      <Section title={t('businesses.settings.payments')}>
-        <RowGroup>
-          <ListRow
-            icon="qr-code-outline"
-            title={t('businesses.settings.pix')}
-            subtitle={t('businesses.settings.pixHint')}
-            onPress={() => router.push('/business/pix')}
-          />
-        </RowGroup>
-      </Section>
     </FormScreen>
   );
 }

@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
-import { useConfirm } from '@/contexts/DialogContext';
+import type { DialogContent } from '@/components/ui/Dialog';
+import { useConfirmedSubmit } from '@/hooks/useConfirmedSubmit';
 import { useSubmit } from '@/hooks/useSubmit';
 import type { TeamMember } from '@/types/api';
 
@@ -16,7 +17,6 @@ export function MemberActions({
   onRevoked(): void;
 }): ReactElement {
   const { t } = useTranslation();
-  const confirm = useConfirm();
   const [isResent, setIsResent] = useState(false);
   const params = { path: { id: member.id } };
   const revocationTexts = member.status === 'invited' ? 'members.withdraw' : 'members.remove';
@@ -27,15 +27,14 @@ export function MemberActions({
     setIsResent(true);
   });
 
-  const revocation = useSubmit(async ({ api }) => {
-    const isConfirmed = await confirm({
-      title: t(`${revocationTexts}.title`),
-      message: t(`${revocationTexts}.message`, { name: member.displayName ?? member.email }),
-      confirmLabel: t(`${revocationTexts}.confirm`),
-      cancelLabel: t(`${revocationTexts}.keep`),
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
+  const getDialog = (): DialogContent => ({
+    title: t(`${revocationTexts}.title`),
+    message: t(`${revocationTexts}.message`, { name: member.displayName ?? member.email }),
+    confirmLabel: t(`${revocationTexts}.confirm`),
+    cancelLabel: t(`${revocationTexts}.keep`),
+    isDestructive: true,
+  });
+  const revocation = useConfirmedSubmit(getDialog, async ({ api }) => {
     await api.POST('/members/{id}/revoke', { params });
     onRevoked();
   });

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { useConfirm } from '@/contexts/DialogContext';
+import type { DialogContent } from '@/components/ui/Dialog';
 import { useStore } from '@/contexts/RuntimeContext';
+import { useConfirmedSubmit } from '@/hooks/useConfirmedSubmit';
 import { useSubmit, type Submission } from '@/hooks/useSubmit';
 import { getData } from '@/services/api/client';
 import type { Store } from '@/store/createStore';
@@ -31,15 +32,13 @@ export function useAcceptInvitation({ id }: Membership): Submission<{ displayNam
 export function useDeclineInvitation({ id, businessName }: Membership): Submission<void> {
   const { t } = useTranslation();
   const store = useStore();
-  const confirm = useConfirm();
-  return useSubmit(async ({ api }) => {
-    const isConfirmed = await confirm({
-      title: t('profiles.decline.title'),
-      message: t('profiles.decline.message', { businessName }),
-      confirmLabel: t('profiles.decline.confirm'),
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
+  const getDialog = (): DialogContent => ({
+    title: t('profiles.decline.title'),
+    message: t('profiles.decline.message', { businessName }),
+    confirmLabel: t('profiles.decline.confirm'),
+    isDestructive: true,
+  });
+  return useConfirmedSubmit(getDialog, async ({ api }) => {
     const membership = await api
       .POST('/invitations/{membershipId}/decline', { params: { path: { membershipId: id } } })
       .then(getData);
@@ -51,16 +50,14 @@ export function useDeclineInvitation({ id, businessName }: Membership): Submissi
 export function useLeaveTeam(): Submission<Membership> {
   const { t } = useTranslation();
   const store = useStore();
-  const confirm = useConfirm();
   const switchProfile = useSwitchProfile();
-  return useSubmit(async ({ api }, { id, businessName }) => {
-    const isConfirmed = await confirm({
-      title: t('profiles.leave.title', { businessName }),
-      message: t('profiles.leave.message'),
-      confirmLabel: t('profiles.leave.confirm'),
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
+  const getDialog = ({ businessName }: Membership): DialogContent => ({
+    title: t('profiles.leave.title', { businessName }),
+    message: t('profiles.leave.message'),
+    confirmLabel: t('profiles.leave.confirm'),
+    isDestructive: true,
+  });
+  return useConfirmedSubmit(getDialog, async ({ api }, { id }) => {
     const membership = await api
       .POST('/memberships/{membershipId}/leave', { params: { path: { membershipId: id } } })
       .then(getData);

@@ -22,9 +22,6 @@ export const businesses = defineResources(
     settings: {
       title: 'Business settings',
       saved: 'Changes saved.',
-      payments: 'Payments',
-      pix: 'Pix key',
-      pixHint: 'Show a Pix code at the counter',
     },
     errorReasons: {
       invalid_tax_id: 'This is not a valid CPF or CNPJ. Check each character.',
@@ -52,9 +49,6 @@ export const businesses = defineResources(
     settings: {
       title: 'Estabelecimento',
       saved: 'Alterações salvas.',
-      payments: 'Pagamentos',
-      pix: 'Chave Pix',
-      pixHint: 'Mostre um código Pix no balcão',
     },
     errorReasons: {
       invalid_tax_id: 'Este CPF ou CNPJ não é válido. Confira cada caractere.',

@@ -99,7 +99,7 @@ export const members = defineResources(
       },
       campaigns: {
         label: 'Campanhas',
-        title: 'Gerir campanhas',
+        title: 'Gerenciar campanhas',
         description: 'Criar, editar, ativar e encerrar campanhas.',
       },
     },

@@ -21,7 +21,7 @@ export default function ProfilePickerScreen(): ReactElement {
   const firstName = account?.user.displayName?.split(' ')[0];
 
   return (
-    <Screen footer={account && <FooterNote>{t('profiles.picker.signedInAs', account.user)}</FooterNote>}>
+    <Screen>
       <View className="mt-4 gap-5 rounded-ticket bg-primary p-5">
         <Logo size={44} />
         <View className="gap-1">
@@ -50,6 +50,7 @@ export default function ProfilePickerScreen(): ReactElement {
         label={t('businesses.create.title')}
         onPress={() => router.push('/create-business')}
       />
-    </Screen>
+      {account && <FooterNote>{t('profiles.picker.signedInAs', account.user)}</FooterNote>}
+</Screen>
   );
 }

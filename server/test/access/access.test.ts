@@ -37,6 +37,20 @@ test.each(rows)('%s admits exactly its callers', async (operation, row) => {
   expect(outcomes).toEqual(row.expected);
 });
 
+test('`issue` lists transactions for one voucher only', async () => {
+  const { callers, voucher } = await createAccessScenario(server);
+
+  expect((await callers.issue.get(`/business/transactions?voucherId=${voucher.id}`)).body.items).toHaveLength(
+    1,
+  );
+});
+
+test("another business's voucherId lists no transactions", async () => {
+  const { otherOwner, voucher } = await createAccessScenario(server);
+
+  expect((await otherOwner.get(`/business/transactions?voucherId=${voucher.id}`)).body.items).toEqual([]);
+});
+
 test.each(businessRows.filter(([, row]) => row.id || row.crossBusiness))(
   "%s refuses another business's record",
   async (operation, row) => {

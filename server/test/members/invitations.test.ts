@@ -174,6 +174,14 @@ describe('e-mail', () => {
     expect(await deliverMails(invitee)).toEqual([]);
   });
 
+  test('has an unsubscribe link for its recipient', async () => {
+    const { invitee } = await createInvitation();
+
+    const [{ headers }] = await deliverMails(invitee);
+
+    expect(headers['List-Unsubscribe']).toContain(`/unsubscribe?user=${invitee.id}`);
+  });
+
   test('can be resent', async () => {
     const { owner, invitee, id } = await createInvitation();
 

@@ -5,6 +5,8 @@ import { businesses, memberships } from '../../db/schema/businesses.ts';
 import { users } from '../../db/schema/users.ts';
 import { sendOrDeferMail } from '../../mail/delivery.ts';
 import { composeMail, DEFAULT_LOCALE } from '../../mail/layout.ts';
+import { getDownloadUrl, getUnsubscribeUrl } from '../notifications/links.ts';
+import { CUSTOMER_MAIL_TEXTS } from '../notifications/mail.ts';
 import { INVITATION_MAILS } from './mail.ts';
 
 declare global {
@@ -34,7 +36,15 @@ export function createMemberTasks(context: Context): TaskList {
       if (!email || !invitation.recipient.emailNotificationsEnabled) return;
 
       const locale = invitation.recipient.locale ?? DEFAULT_LOCALE;
-      const message = composeMail(email, locale, INVITATION_MAILS[locale]({ ...invitation, email }));
+      const { openAppLabel, unsubscribeLabel } = CUSTOMER_MAIL_TEXTS[locale];
+      const message = composeMail(email, locale, {
+        ...INVITATION_MAILS[locale]({ ...invitation, email }),
+        action: { label: openAppLabel, url: getDownloadUrl(context.config) },
+        unsubscribe: {
+          label: unsubscribeLabel,
+          url: getUnsubscribeUrl(context.config, invitation.recipient.id),
+        },
+      });
       await sendOrDeferMail(context, job, { ...invitation, message });
     },
   };
