@@ -52,6 +52,10 @@ await seedDatabaseIfEmpty(context);
 
 const app = await buildApp(context);
 await app.register(cors, { methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'] });
+// Access control refuses a request before the CORS hook runs, and a browser would hide that answer.
+app.addHook('onSend', async (_request, reply) => {
+  if ([401, 403].includes(reply.statusCode)) reply.header('access-control-allow-origin', '*');
+});
 await registerInbox(app, mailer);
 app.addHook('onClose', () => fakeProvider.app.close());
 await serveApp(app);
