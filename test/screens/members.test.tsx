@@ -130,15 +130,20 @@ describe('editing', () => {
     expect(screen.getByRole('button', { name: /Caio Ribeiro/ })).toHaveTextContent(/Daily totals only/);
   });
 
-  test('a failed save keeps the switches', async () => {
+  test('a failed save keeps the switches for a retry', async () => {
     const { device, cashier } = await openMember();
-    device.intercept(`PATCH /members/${cashier.id}`, respondWithError('internal_error'));
-
+    const removeInterceptor = device.intercept(
+      `PATCH /members/${cashier.id}`,
+      respondWithError('internal_error'),
+    );
     await setSwitch('Issue vouchers', true);
     await press('Save');
-
     expect(screen.getByText(/Something went wrong on our side/)).toBeOnTheScreen();
-    expect(screen.getByLabelText('Issue vouchers')).toHaveProp('value', true);
+    removeInterceptor();
+
+    await press('Save');
+
+    expect(cashier.permissions).toEqual(['issue', 'validate']);
   });
 
   test('a confirmed removal moves the member out of the team', async () => {

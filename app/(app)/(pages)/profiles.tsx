@@ -51,6 +51,6 @@ export default function ProfilePickerScreen(): ReactElement {
         onPress={() => router.push('/create-business')}
       />
       {account && <FooterNote>{t('profiles.picker.signedInAs', account.user)}</FooterNote>}
-</Screen>
+    </Screen>
   );
 }
