@@ -2,6 +2,7 @@ import { and, eq, isNotNull, or, sql } from 'drizzle-orm';
 import type { Job } from 'graphile-worker';
 import { z } from 'zod';
 import type { Context } from '../context.ts';
+import { definePreparedQuery } from '../db/database.ts';
 import { memberships } from '../db/schema/businesses.ts';
 import { users, type UserRow } from '../db/schema/users.ts';
 import { ApiError } from '../errors.ts';
@@ -34,12 +35,17 @@ interface BusinessMail {
   message: MailMessage;
 }
 
-/** Counted per owner, since anyone can create more businesses. */
-async function getDailyLimitCheck({ database }: Context, businessId: string): Promise<RateLimitCheck> {
-  const [owner] = await database
+const getOwnerQuery = definePreparedQuery((executor) =>
+  executor
     .select({ userId: memberships.userId })
     .from(memberships)
-    .where(and(eq(memberships.businessId, businessId), eq(memberships.role, 'owner')));
+    .where(and(eq(memberships.businessId, sql.placeholder('businessId')), eq(memberships.role, 'owner')))
+    .prepare('select_business_owner'),
+);
+
+/** Counted per owner, since anyone can create more businesses. */
+async function getDailyLimitCheck({ database }: Context, businessId: string): Promise<RateLimitCheck> {
+  const [owner] = await getOwnerQuery(database).execute({ businessId });
   return { limit: MAILS_TO_UNVERIFIED_ADDRESSES, subject: owner?.userId ?? businessId };
 }
 

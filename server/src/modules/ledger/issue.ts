@@ -3,7 +3,7 @@ import { v7 as createUuidV7 } from 'uuid';
 import { definePreparedQuery, type Executor } from '../../db/database.ts';
 import { transactions } from '../../db/schema/transactions.ts';
 import { vouchers, type VoucherRow } from '../../db/schema/vouchers.ts';
-import { enqueueJobs } from '../../jobs/queue.ts';
+import { buildEnqueueExpression } from '../../jobs/queue.ts';
 import type { Idempotency } from '../../utils/idempotency.ts';
 import { generateVoucherCode } from '../vouchers/codes.ts';
 import type { RuleColumns } from '../vouchers/usage-rules.ts';
@@ -71,7 +71,14 @@ const getIssueStatement = definePreparedQuery((executor) => {
     from voucher join input on "voucherId" = id
     returning voucher_id`);
 
-  return executor.with(input, voucher, ledgerRows).select().from(ledgerRows).prepare('record_issues');
+  return executor
+    .with(input, voucher, ledgerRows)
+    .select({
+      voucherId: ledgerRows.voucherId,
+      mailJobCount: buildEnqueueExpression('send_voucher_received', { voucherId: sql`id` }, voucher),
+    })
+    .from(ledgerRows)
+    .prepare('record_issues');
 });
 
 /** Returns the ids that were inserted. A recipient whose random code is taken is skipped. */
@@ -82,15 +89,15 @@ async function insertVouchers(
   recipients: IdentifiedRecipient[],
 ): Promise<Set<string>> {
   const inputRows = recipients.map((recipient) => ({
-    ...recipient,
-    valueCents: recipient.valueCents ?? template.defaultValueCents,
     transactionId: createUuidV7(),
     code: generateVoucherCode(),
+    ...recipient,
+    valueCents: recipient.valueCents ?? template.defaultValueCents,
   }));
   const rows = await getIssueStatement(transaction).execute({
-    ...template,
     actorUserId,
     recipients: JSON.stringify(inputRows),
+    ...template,
   });
   return new Set(rows.map((row) => row.voucherId));
 }
@@ -105,7 +112,7 @@ export async function recordIssues(
   actorUserId: string,
   recipients: Recipient[],
 ): Promise<string[]> {
-  const identifiedRecipients = recipients.map((recipient) => ({ ...recipient, voucherId: createUuidV7() }));
+  const identifiedRecipients = recipients.map((recipient) => ({ voucherId: createUuidV7(), ...recipient }));
   let pendingRecipients = identifiedRecipients;
   while (pendingRecipients.length > 0) {
     const insertedIds = await insertVouchers(transaction, template, actorUserId, pendingRecipients);
@@ -113,8 +120,5 @@ export async function recordIssues(
   }
   const purchaseIds = recipients.flatMap(({ purchaseId }) => purchaseId ?? []);
   await setPurchaseLinks(transaction, purchaseIds, true);
-
-  const payloads = identifiedRecipients.map(({ voucherId }) => ({ voucherId }));
-  await enqueueJobs(transaction, 'send_voucher_received', payloads);
-  return payloads.map(({ voucherId }) => voucherId);
+  return identifiedRecipients.map(({ voucherId }) => voucherId);
 }

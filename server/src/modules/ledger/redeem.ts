@@ -74,14 +74,18 @@ export const getRedemptionStatement = definePreparedQuery((executor) => {
     ) as entry
     returning type, balance_after_cents`);
 
-  const enqueueReceipt = buildEnqueueExpression('send_debit_receipt', { transactionId: redeemId });
+  const enqueueReceipt = buildEnqueueExpression(
+    'send_debit_receipt',
+    { transactionId: redeemId },
+    debitedVoucher,
+  );
 
   return executor
     .with(lockedToken, debitedVoucher, usedToken, ledgerRows)
     .select({
       balanceAfterCents: ledgerRows.balanceAfterCents,
       // A typed code can be used without its customer, who therefore gets a receipt.
-      receiptJobId: sql`case when ${tokenHash} is null then ${enqueueReceipt} end`,
+      receiptJobCount: sql`case when ${tokenHash} is null then ${enqueueReceipt} end`,
     })
     .from(ledgerRows)
     .where(sql`${ledgerRows.type} = 'redeem'`)
