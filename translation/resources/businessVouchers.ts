@@ -43,7 +43,7 @@ export const businessVouchers = defineResources(
   {
     title: 'Vales',
     search: 'Buscar vales',
-    searchPlaceholder: 'Nome, e-mail, telefone ou código',
+    searchPlaceholder: 'Nome, contato ou código',
     filterByCampaign: 'Filtrar por campanha',
     allCampaigns: 'Todas as campanhas',
     moreCampaigns: 'Ver mais campanhas',

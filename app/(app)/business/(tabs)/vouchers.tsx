@@ -36,6 +36,10 @@ export default function BusinessVouchersScreen(): ReactElement {
   // A query that the server cannot interpret is a search without results, and retrying would not help.
   const isQueryRefused = hasErrorCode(vouchers.error, 'invalid_request');
 
+  const isFiltered = Boolean(query || campaignId || status);
+  const hasNothingToFilter =
+    !isFiltered && (vouchers.data ? vouchers.data.items.length === 0 : vouchers.error !== undefined);
+
   function clearFilters(): void {
     setSearchText('');
     setStatus(undefined);
@@ -43,22 +47,21 @@ export default function BusinessVouchersScreen(): ReactElement {
   }
 
   const noMatchHint = t(query ? 'businessVouchers.noMatchHint' : 'businessVouchers.noFilterMatchHint');
-  const emptyState =
-    query || campaignId || status ? (
-      <EmptyState
-        icon="search"
-        title={t('businessVouchers.noMatch')}
-        message={isQueryRefused ? getErrorMessage(t, vouchers.error) : noMatchHint}
-        action={{ label: t('businessVouchers.showAll'), variant: 'secondary', onPress: clearFilters }}
-      />
-    ) : (
-      <EmptyState
-        icon="ticket-outline"
-        title={t('businessVouchers.empty')}
-        message={t('businessVouchers.emptyHint')}
-        action={{ label: t('dashboard.issue'), icon: 'add', onPress: openIssueScreen }}
-      />
-    );
+  const emptyState = isFiltered ? (
+    <EmptyState
+      icon="search"
+      title={t('businessVouchers.noMatch')}
+      message={isQueryRefused ? getErrorMessage(t, vouchers.error) : noMatchHint}
+      action={{ label: t('businessVouchers.showAll'), variant: 'secondary', onPress: clearFilters }}
+    />
+  ) : (
+    <EmptyState
+      icon="ticket-outline"
+      title={t('businessVouchers.empty')}
+      message={t('businessVouchers.emptyHint')}
+      action={{ label: t('dashboard.issue'), icon: 'add', onPress: openIssueScreen }}
+    />
+  );
 
   return (
     <ListScreen
@@ -84,20 +87,22 @@ export default function BusinessVouchersScreen(): ReactElement {
       <PagedList
         query={isQueryRefused ? { ...vouchers, data: EMPTY_PAGE } : vouchers}
         header={
-          <>
-            <FilterChips
-              options={[
-                { value: undefined, label: t('common.all') },
-                ...STATUSES.map((value) => ({ value, label: t(`businessVouchers.filters.${value}`) })),
-              ]}
-              value={status}
-              onChange={setStatus}
-            />
-            <CampaignFilter
-              campaignId={campaignId}
-              onChange={(nextId) => router.setParams({ campaignId: nextId })}
-            />
-          </>
+          !hasNothingToFilter && (
+            <>
+              <FilterChips
+                options={[
+                  { value: undefined, label: t('common.all') },
+                  ...STATUSES.map((value) => ({ value, label: t(`businessVouchers.filters.${value}`) })),
+                ]}
+                value={status}
+                onChange={setStatus}
+              />
+              <CampaignFilter
+                campaignId={campaignId}
+                onChange={(nextId) => router.setParams({ campaignId: nextId })}
+              />
+            </>
+          )
         }
         renderItem={(voucher) => <BusinessVoucherRow voucher={voucher} />}
         emptyState={emptyState}
