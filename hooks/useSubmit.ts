@@ -2,13 +2,13 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices, useStore } from '@/contexts/RuntimeContext';
 import type { ApiClient } from '@/services/api/client';
-import { isOutcomeUnknown } from '@/services/api/errors';
+import { hasErrorCode, isOutcomeUnknown } from '@/services/api/errors';
 import { getErrorMessage } from '@/translation/getErrorMessage';
 import { useApi } from './useApi';
 
 export interface SubmitContext {
   api: ApiClient;
-  /** The same on a retry after an unknown outcome, and new otherwise. */
+  /** The same from an unknown outcome until that is resolved, and new otherwise. */
   idempotencyKey: string;
 }
 
@@ -46,7 +46,9 @@ export function useSubmit<Input = void>(
       await action({ api, idempotencyKey }, input);
       retryKey.current = null;
     } catch (caughtError) {
-      retryKey.current = isOutcomeUnknown(caughtError) ? idempotencyKey : null;
+      // Any other refusal, such as a 429, says nothing about an earlier attempt, whose key therefore stays.
+      if (isOutcomeUnknown(caughtError)) retryKey.current = idempotencyKey;
+      if (hasErrorCode(caughtError, 'idempotency_key_reused')) retryKey.current = null;
       setError(caughtError);
       haptics.signalError();
       onError?.(caughtError);

@@ -2,8 +2,8 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
+import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
-import { ListRow } from '@/components/ui/ListRow';
 import { useFormatters } from '@/hooks/useFormatters';
 import type { Campaign } from '@/types/api';
 import { CampaignBadge } from './CampaignBadge';
@@ -20,15 +20,23 @@ export function CampaignCard({ campaign }: { campaign: Campaign }): ReactElement
       onPress={() => router.push(`/business/campaigns/${campaign.id}`)}
       className="active:opacity-70"
     >
-      <Card className="px-4 py-0.5">
-        <ListRow
-          leading={<CampaignTile campaign={campaign} />}
-          title={campaign.name}
-          subtitle={summarizeCampaign(t, formatters, campaign)}
-          trailing={<CampaignBadge campaign={campaign} />}
-        />
+      <Card className="gap-3 p-4">
+        <View className="flex-row items-center gap-3">
+          <CampaignTile campaign={campaign} />
+          <View className="flex-1">
+            <View className="flex-row items-center gap-2">
+              <AppText size="sm" weight="semibold" numberOfLines={2} className="flex-1">
+                {campaign.name}
+              </AppText>
+              <CampaignBadge campaign={campaign} />
+            </View>
+            <AppText size="xs" color="textMuted">
+              {summarizeCampaign(t, formatters, campaign)}
+            </AppText>
+          </View>
+        </View>
         {campaign.status !== 'draft' && (
-          <View className="border-t border-divider py-3">
+          <View className="border-t border-divider pt-3">
             <CampaignTotals campaign={campaign} />
           </View>
         )}

@@ -11,6 +11,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { SubmitStatus } from '@/components/ui/SubmitStatus';
 import { summarizeRules } from '@/components/vouchers/voucherTexts';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useIsOnline } from '@/hooks/useIsOnline';
 import type { Submission } from '@/hooks/useSubmit';
 import { isOutcomeUnknown } from '@/services/api/errors';
 import type { IssueDraft } from './issueValues';
@@ -24,6 +25,7 @@ interface IssueConfirmationProps {
 export function IssueConfirmation({ draft, submission, onClose }: IssueConfirmationProps): ReactElement {
   const { t } = useTranslation();
   const formatters = useFormatters();
+  const isOnline = useIsOnline();
   const { body, template } = draft;
   const amount = formatters.formatMoney(body.valueCents);
   const rulePhrases = summarizeRules(t, formatters, { ...template.rules, expiresAt: null });
@@ -60,6 +62,7 @@ export function IssueConfirmation({ draft, submission, onClose }: IssueConfirmat
       )}
       <Button
         label={t('issue.confirmation.submit', { amount })}
+        isDisabled={!isOnline}
         isLoading={submission.isSubmitting}
         onPress={() => submission.submit(draft)}
       />

@@ -84,7 +84,13 @@ export function IssueFields({ campaigns, campaign }: IssueFieldsProps): ReactEle
       <Controller
         control={control}
         name="purchaseId"
-        render={({ field }) => <PurchaseLinkField purchaseId={field.value} onChange={field.onChange} />}
+        render={({ field, fieldState }) => (
+          <PurchaseLinkField
+            purchaseId={field.value}
+            onChange={field.onChange}
+            errorMessage={fieldState.error?.message}
+          />
+        )}
       />
       {campaign && (
         <>

@@ -49,6 +49,7 @@ export function IssueForm({ campaigns, defaultValues }: IssueFormProps): ReactEl
         const field = error instanceof ApiError && error.details?.field;
         const fieldError = { message: getErrorMessage(t, error) };
         if (field === 'customerEmail') form.setError('customer', fieldError);
+        if (field === 'purchaseId') form.setError('purchaseId', fieldError);
         if (field === 'rules.expiryDate' && form.getValues('isCustomized'))
           form.setError('expiryDate', fieldError);
       },

@@ -31,18 +31,26 @@ export interface IssueDraft {
   template: Template;
 }
 
-export interface IssueParams {
+interface IssueParams {
   campaignId?: string;
   purchaseId?: string;
 }
 
+/** What a cancelled voucher of the purchase has already spent is not given again. */
+function getUndeliveredCents({ autoIssue, amountCents, spentCents }: Purchase): number | null {
+  const cents = (autoIssue?.valueCents ?? amountCents) - spentCents;
+  return cents > 0 ? cents : null;
+}
+
 export function createIssueValues({ campaignId, purchaseId }: IssueParams, purchase?: Purchase): IssueValues {
   const autoIssue = purchase?.autoIssue;
+  // A voucher that is being replaced may have gone to a mistyped address.
+  const recipient = purchase?.voucherId ? null : (autoIssue?.recipient ?? purchase?.customer);
   return {
     ...convertToTemplateValues(DEFAULT_TEMPLATE),
     campaignId: campaignId ?? autoIssue?.campaignId ?? null,
-    customer: createCustomerEntry(autoIssue?.recipient ?? purchase?.customer),
-    valueCents: autoIssue?.valueCents ?? purchase?.amountCents ?? 'default',
+    customer: createCustomerEntry(recipient),
+    valueCents: purchase ? getUndeliveredCents(purchase) : 'default',
     purchaseId: purchaseId ?? null,
     isCustomized: false,
   };

@@ -104,6 +104,19 @@ describe('a new campaign', () => {
     expect(getPathname()).toBe(`/business/campaigns/${state.campaigns[0].id}`);
   });
 
+  test('is created once when a refusal comes between the lost response and the retry', async () => {
+    const { state, device } = await openNewCampaign();
+    dropNextResponse(device, 'POST /campaigns');
+    await press('Activate');
+    const removeInterceptor = device.intercept('POST /campaigns', respondWithError('rate_limited'));
+    await press('Activate');
+    removeInterceptor();
+
+    await press('Activate');
+
+    expect(state.campaigns).toHaveLength(1);
+  });
+
   test('keeps its input when saving fails offline', async () => {
     const { device } = await openNewCampaign();
     await setOnline(device, false);

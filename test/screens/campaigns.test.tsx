@@ -74,7 +74,7 @@ describe("a campaign's page", () => {
   test('shows a validity in days', async () => {
     await openCampaign({ validityDays: 30 });
 
-    expect(screen.getByText('30 days after issue')).toBeOnTheScreen();
+    expect(screen.getByText('After 30 days')).toBeOnTheScreen();
   });
 
   test.each([

@@ -1,7 +1,7 @@
 import { screen } from 'expo-router/testing-library';
 import { LOOKUP_DEBOUNCE_MS } from '@/components/customers/useCustomerLookup';
 import { addRepresentative, createCampaign, findOrCreateUser } from '@/dev/fake-api/records';
-import { advanceTime, createScenario, press, typeText } from '../support/app';
+import { advanceTime, createScenario, press, setOnline, typeText } from '../support/app';
 import { dropNextResponse, pickDate, setSwitch } from '../support/forms';
 import { respondWithError, respondWithJson } from '../support/services';
 
@@ -81,22 +81,60 @@ describe('issuing', () => {
     expect(screen.getByLabelText('Customer')).toHaveDisplayValue('marina@example.com');
   });
 
-  test('for a purchase starts with its customer and amount, and links it', async () => {
-    const { state, owner, customer, device, launchApp } = createScenario();
+  test('is not offered offline', async () => {
+    const { device } = await openIssue();
+    await enterCustomer();
+    await setOnline(device, false);
+
+    await press('Review');
+
+    expect(screen.getByText('You are offline.')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: /^Issue R\$/ })).toBeDisabled();
+  });
+});
+
+describe('a purchase', () => {
+  async function openIssueForPurchase(purchaseFields) {
+    const scenario = createScenario();
+    const { state, owner, customer, device } = scenario;
     const purchase = {
       id: state.generateId(),
+      method: 'link',
+      status: 'confirmed',
       amountCents: 12000,
+      spentCents: 0,
       autoIssue: null,
+      voucherId: null,
       customer: { id: customer.id, displayName: 'Marina S.', email: 'ma•••@example.com' },
+      ...purchaseFields,
     };
     device.intercept(`GET /purchases/${purchase.id}`, respondWithJson(purchase));
-    await launchApp(`/business/issue?purchaseId=${purchase.id}`, owner);
+    await scenario.launchApp(`/business/issue?purchaseId=${purchase.id}`, owner);
+    return { ...scenario, purchase };
+  }
+
+  test('gives the voucher its customer, amount and link', async () => {
+    const { state, customer, purchase } = await openIssueForPurchase();
 
     await reviewAndConfirm();
 
     expect(state.vouchers).toMatchObject([
       { customerUserId: customer.id, valueCents: 12000, purchaseId: purchase.id },
     ]);
+  });
+
+  test('suggests only the part that its cancelled voucher did not spend', async () => {
+    await openIssueForPurchase({ voucherId: 'cancelled-voucher', spentCents: 3000 });
+
+    expect(screen.getByLabelText('Value')).toHaveDisplayValue(/90.00/);
+  });
+
+  test('suggests no recipient for a replacement', async () => {
+    await openIssueForPurchase({ voucherId: 'cancelled-voucher' });
+
+    await press('Review');
+
+    expect(screen.getByText('Enter an e-mail address, or a phone with its area code.')).toBeOnTheScreen();
   });
 });
 

@@ -5,7 +5,7 @@ export const issue = defineResources(
     title: 'Issue voucher',
     value: 'Value',
     customize: 'Customize this voucher',
-    customizeHint: 'Color, expiry and rules, for this one only.',
+    customizeHint: 'Color, expiry and rules',
     review: 'Review',
     askForCampaign: 'Ask the owner to activate a campaign.',
     confirmation: {
@@ -25,7 +25,7 @@ export const issue = defineResources(
       placeholder: 'E-mail or phone',
       required: 'Enter an e-mail address, or a phone with its area code.',
       matchRequired: 'Pick the customer who has this phone, or enter their e-mail.',
-      pickMatch: 'Check the name and e-mail with the customer, then pick them.',
+      pickMatch: 'Check the e-mail with the customer, then pick them.',
       noMatch: 'Nobody on Valinho has this phone. Ask for their e-mail instead.',
       hasAccount: '{{name}} is on Valinho',
       noAccount:
@@ -35,8 +35,8 @@ export const issue = defineResources(
   {
     title: 'Emitir vale',
     value: 'Valor',
-    customize: 'Personalizar este vale',
-    customizeHint: 'Cor, validade e regras, só para este vale.',
+    customize: 'Personalizar vale',
+    customizeHint: 'Cor, validade e regras',
     review: 'Revisar',
     askForCampaign: 'Peça ao responsável para ativar uma campanha.',
     confirmation: {
@@ -56,7 +56,7 @@ export const issue = defineResources(
       placeholder: 'E-mail ou telefone',
       required: 'Digite um e-mail ou um telefone com DDD.',
       matchRequired: 'Escolha o cliente deste telefone ou digite o e-mail dele.',
-      pickMatch: 'Confira o nome e o e-mail com o cliente e toque para escolher.',
+      pickMatch: 'Confira o e-mail com o cliente e escolha.',
       noMatch: 'Ninguém no Valinho tem este telefone. Peça o e-mail do cliente.',
       hasAccount: '{{name}} já usa o Valinho',
       noAccount:

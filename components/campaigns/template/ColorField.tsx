@@ -7,15 +7,19 @@ import { Field } from '@/components/ui/Field';
 import { Icon } from '@/components/ui/Icon';
 import { TextField } from '@/components/ui/TextField';
 import { VOUCHER_COLORS } from '@/constants/tokens';
-import { getTextColorOn } from '@/utils/contrast';
+import { useColors } from '@/hooks/useColors';
+import { getContrastRatio, getTextColorOn } from '@/utils/contrast';
 import { parseHexColor } from '@/utils/hexColor';
 import type { TemplateValues } from './templateValues';
 
 const COLOR_NAMES = Object.keys(VOUCHER_COLORS) as (keyof typeof VOUCHER_COLORS)[];
 const SWATCH_ROWS = [COLOR_NAMES.slice(0, 6), COLOR_NAMES.slice(6)];
+/** A swatch with less contrast against the screen gets an outline. */
+const MIN_SWATCH_CONTRAST = 1.3;
 
 export function ColorField(): ReactElement {
   const { t } = useTranslation();
+  const colors = useColors();
   const { field, fieldState } = useController<TemplateValues, 'colorText'>({
     name: 'colorText',
     rules: { validate: (text) => parseHexColor(text) !== null || t('campaigns.form.invalidColor') },
@@ -27,6 +31,7 @@ export function ColorField(): ReactElement {
   function renderSwatch(name: (typeof COLOR_NAMES)[number]): ReactElement {
     const color = VOUCHER_COLORS[name];
     const isSelected = color === selectedColor;
+    const isFaint = getContrastRatio(color, colors.background) < MIN_SWATCH_CONTRAST;
     return (
       <Pressable
         key={name}
@@ -34,8 +39,8 @@ export function ColorField(): ReactElement {
         aria-label={t(`campaigns.colors.${name}`)}
         aria-checked={isSelected}
         onPress={() => field.onChange(color)}
-        className="size-11 items-center justify-center rounded-full border border-divider active:opacity-70"
-        style={{ backgroundColor: color }}
+        className="size-11 items-center justify-center rounded-full border active:opacity-70"
+        style={{ backgroundColor: color, borderColor: isFaint ? colors.inputBorder : color }}
       >
         {isSelected && <Icon name="checkmark" size={22} customColor={getTextColorOn(color)} />}
       </Pressable>

@@ -15,7 +15,7 @@ export function ExpiryFields(): ReactElement {
 
   return (
     <>
-      <Field label={t('vouchers.rules.expiry')}>
+      <Field label={t('campaigns.form.expiry')}>
         <FilterChips
           options={EXPIRY_TYPES.map((value) => ({ value, label: t(`campaigns.form.expiryTypes.${value}`) }))}
           value={typeField.value}

@@ -36,8 +36,9 @@ export function WeekdaysField(): ReactElement {
               role="checkbox"
               aria-label={formatWeekday(weekday, 'long')}
               aria-checked={isAllowed}
+              hitSlop={{ top: 4, bottom: 4, left: 1, right: 1 }}
               onPress={() => toggleWeekday(weekday)}
-              className={`size-11 shrink items-center justify-center rounded-full border active:opacity-70 ${isAllowed ? 'border-primary bg-primary' : 'border-divider bg-surface-muted'}`}
+              className={`aspect-square max-w-11 flex-1 items-center justify-center rounded-full border active:opacity-70 ${isAllowed ? 'border-primary bg-primary' : 'border-divider bg-surface-muted'}`}
             >
               <AppText size="sm" weight="semibold" color={isAllowed ? 'onPrimary' : 'textMuted'}>
                 {formatWeekday(weekday, 'narrow')}

@@ -6,19 +6,14 @@ import { IssueForm } from '@/components/issue/IssueForm';
 import { createIssueValues } from '@/components/issue/issueValues';
 import { useHasPermission } from '@/contexts/MembershipContext';
 import { useIssuableCampaigns } from '@/hooks/campaigns/useIssuableCampaigns';
-import { useQuery } from '@/hooks/useQuery';
-import { getData } from '@/services/api/client';
+import { usePurchase } from '@/hooks/purchases/usePurchase';
 
 export default function IssueScreen(): ReactElement {
   const { t } = useTranslation();
   const { campaignId, purchaseId } = useLocalSearchParams<{ campaignId?: string; purchaseId?: string }>();
   const campaigns = useIssuableCampaigns();
   const shouldLoadPurchase = useHasPermission('purchases') && purchaseId !== undefined;
-  const purchase = useQuery({
-    key: `purchase:${purchaseId}`,
-    isEnabled: shouldLoadPurchase,
-    fetch: (api) => api.GET('/purchases/{id}', { params: { path: { id: purchaseId ?? '' } } }).then(getData),
-  });
+  const purchase = usePurchase(shouldLoadPurchase ? purchaseId : null);
 
   if (!campaigns.data) return <FormPlaceholder title={t('issue.title')} query={campaigns} />;
   if (shouldLoadPurchase && !purchase.data)

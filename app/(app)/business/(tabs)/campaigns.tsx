@@ -8,7 +8,7 @@ import { TabHeader } from '@/components/ui/Header';
 import { IconButton } from '@/components/ui/IconButton';
 import { PagedList } from '@/components/ui/PagedList';
 import { ListScreen } from '@/components/ui/Screen';
-import { SkeletonBlock } from '@/components/ui/Skeleton';
+import { SkeletonRows } from '@/components/ui/Skeleton';
 import { useCampaigns, type CampaignFilter } from '@/hooks/campaigns/useCampaigns';
 
 const FILTERS: CampaignFilter[] = ['all', 'active', 'draft', 'closed'];
@@ -51,7 +51,7 @@ export default function CampaignsScreen(): ReactElement {
           />
         }
         skeleton={FILTERS.map((key) => (
-          <SkeletonBlock key={key} className="h-[124px] rounded-card" />
+          <SkeletonRows key={key} rowCount={2} />
         ))}
       />
     </ListScreen>
