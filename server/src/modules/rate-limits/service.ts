@@ -1,7 +1,7 @@
 import { and, eq, gt, sql } from 'drizzle-orm';
 import type { Config } from '../../config.ts';
 import type { Context } from '../../context.ts';
-import { runInTransaction } from '../../db/database.ts';
+import { definePreparedQuery, runInTransaction } from '../../db/database.ts';
 import { rateLimitCounters } from '../../db/schema/auth.ts';
 import { ApiError } from '../../errors.ts';
 import { computeHmac } from '../../utils/crypto.ts';
@@ -22,6 +22,28 @@ function getCounterKey(config: Config, { limit, subject }: RateLimitCheck): stri
   return computeHmac(config.AUTH_SECRET, limit.name, subject);
 }
 
+const getCounterUpsert = definePreparedQuery((executor) => {
+  const { placeholder } = sql;
+  const { attemptCount, windowEndsAt } = rateLimitCounters;
+  const isNewWindow = sql`${windowEndsAt} <= ${placeholder('now')} or ${attemptCount} = 0`;
+  return executor
+    .insert(rateLimitCounters)
+    .values({
+      key: placeholder('key'),
+      attemptCount: placeholder('cost'),
+      windowEndsAt: placeholder('newWindowEndsAt'),
+    })
+    .onConflictDoUpdate({
+      target: rateLimitCounters.key,
+      set: {
+        attemptCount: sql`case when ${isNewWindow} then 0 else ${attemptCount} end + excluded.attempt_count`,
+        windowEndsAt: sql`case when ${isNewWindow} then excluded.window_ends_at else ${windowEndsAt} end`,
+      },
+    })
+    .returning()
+    .prepare('count_attempt');
+});
+
 /**
  * Throws `rate_limited` when a limit is already exhausted, and otherwise counts the attempt.
  * A window starts at its first counted attempt.
@@ -37,28 +59,17 @@ export async function enforceRateLimits(
 ): Promise<void> {
   const now = clock.getTime();
   const cost = isCounted ? 1 : 0;
-  const { attemptCount, windowEndsAt } = rateLimitCounters;
-  const isNewWindow = sql`${windowEndsAt} <= ${now} or ${attemptCount} = 0`;
 
   // A refusal rolls back, so it does not count against the other limits.
   await runInTransaction(database, async (transaction) => {
     let refusal: { limit: RateLimit; retryAfterSeconds: number } | undefined;
     for (const { limit, subject } of checks) {
-      const [counter] = await transaction
-        .insert(rateLimitCounters)
-        .values({
-          key: getCounterKey(config, { limit, subject }),
-          attemptCount: cost,
-          windowEndsAt: new Date(now.getTime() + limit.windowSeconds * 1000),
-        })
-        .onConflictDoUpdate({
-          target: rateLimitCounters.key,
-          set: {
-            attemptCount: sql`case when ${isNewWindow} then 0 else ${attemptCount} end + ${cost}`,
-            windowEndsAt: sql`case when ${isNewWindow} then excluded.window_ends_at else ${windowEndsAt} end`,
-          },
-        })
-        .returning();
+      const [counter] = await getCounterUpsert(transaction).execute({
+        key: getCounterKey(config, { limit, subject }),
+        cost,
+        now,
+        newWindowEndsAt: new Date(now.getTime() + limit.windowSeconds * 1000),
+      });
       if (!counter || counter.attemptCount - cost < limit.maxAttempts) continue;
 
       const retryAfterSeconds = Math.ceil((counter.windowEndsAt.getTime() - now.getTime()) / 1000);

@@ -38,7 +38,7 @@ export async function issueVoucher(
     const template = await loadVoucherTemplate(transaction, member.businessId, newVoucher, now);
     if (purchaseId) await lockLinkablePurchase(transaction, member.businessId, purchaseId);
     const customer = await resolveCustomer(transaction, newVoucher, now);
-    const recipient = { ...customer, ...idempotency, valueCents, purchaseId };
+    const recipient = { valueCents, purchaseId, ...customer, ...idempotency };
     return getOnlyRow(await recordIssues(transaction, template, member.userId, [recipient]));
   }).catch(async (error: unknown) => {
     const issue = await replayOrRethrow(error, idempotency, (key) => queryIssuesByKey(context, member, key));
