@@ -113,6 +113,7 @@ export function ClosingSection({ options, onFinish }: ChoiceProps): ReactElement
       title: t('deletion.closing.question', values),
       message: t('deletion.closing.message', values),
       confirmLabel: t('deletion.closing.confirm', values),
+      cancelLabel: t('deletion.closing.cancel'),
       isDestructive: true,
     });
     if (isConfirmed) await closing.submit();

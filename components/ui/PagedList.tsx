@@ -82,6 +82,7 @@ export function PagedList<Item extends { id: string }>({
       ListFooterComponent={renderFooter()}
       onEndReached={query.loadNextPage}
       onEndReachedThreshold={1}
+      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       style={{ flex: 1 }}

@@ -5,7 +5,7 @@ export const account = defineResources(
     addName: 'Add your name',
     prompt: {
       title: 'Add your name and phone',
-      message: 'So businesses can find you at the counter.',
+      message: 'So businesses can find you',
       dismiss: 'Not now',
     },
     details: {
@@ -19,7 +19,7 @@ export const account = defineResources(
     },
     business: {
       members: 'Members',
-      membersHint: 'Invite people and choose what they can do',
+      membersHint: 'Invitations and permissions',
       settings: 'Business settings',
       settingsHint: 'Name, tax id and time zone',
       pix: 'Pix key',
@@ -27,14 +27,14 @@ export const account = defineResources(
     },
     profiles: 'Profiles',
     activeProfile: 'Now using: {{profileName}}',
-    onlyProfile: 'Have a business? Issue your own vouchers',
+    onlyProfile: 'Or create your own business',
     preferences: 'Preferences',
     language: 'Language',
     notifications: 'E-mail notifications',
-    notificationsHint: 'New vouchers, uses and expiry reminders',
+    notificationsHint: 'Vouchers, uses and reminders',
     privacy: 'Your data',
     export: 'Export my data',
-    exportHint: 'Your details, vouchers and history in one file',
+    exportHint: 'Details, vouchers and history',
     signOut: {
       here: {
         title: 'Sign out',
@@ -59,7 +59,7 @@ export const account = defineResources(
     addName: 'Informe seu nome',
     prompt: {
       title: 'Informe seu nome e celular',
-      message: 'Assim os estabelecimentos encontram você no caixa.',
+      message: 'Para encontrarem você no caixa',
       dismiss: 'Agora não',
     },
     details: {
@@ -73,22 +73,22 @@ export const account = defineResources(
     },
     business: {
       members: 'Equipe',
-      membersHint: 'Convide pessoas e escolha o que elas podem fazer',
-      settings: 'Dados do estabelecimento',
+      membersHint: 'Convites e permissões',
+      settings: 'Estabelecimento',
       settingsHint: 'Nome, CPF ou CNPJ e fuso horário',
       pix: 'Chave Pix',
       pixHint: 'Receba por Pix no caixa',
     },
     profiles: 'Perfis',
     activeProfile: 'Em uso: {{profileName}}',
-    onlyProfile: 'Tem um negócio? Emita seus próprios vales',
+    onlyProfile: 'Ou crie seu estabelecimento',
     preferences: 'Preferências',
     language: 'Idioma',
     notifications: 'Avisos por e-mail',
-    notificationsHint: 'Vales novos, usos e lembretes de vencimento',
+    notificationsHint: 'Vales, usos e lembretes',
     privacy: 'Privacidade',
     export: 'Exportar meus dados',
-    exportHint: 'Cadastro, vales e histórico em um arquivo',
+    exportHint: 'Cadastro, vales e histórico',
     signOut: {
       here: {
         title: 'Sair',

@@ -16,7 +16,7 @@ export const deletion = defineResources(
     consequences: {
       title: 'From {{date}}',
       erased: 'Your details are erased',
-      erasedHint: 'Name, e-mail and phone. You leave every team.',
+      erasedHint: 'Name, e-mail, phone and team access.',
       vouchers: 'Your vouchers are cancelled',
       vouchersHint: 'What is left on them cannot be recovered.',
       kept: 'Businesses keep only amounts',
@@ -69,6 +69,7 @@ export const deletion = defineResources(
       confirm_zero: 'Close for good',
       confirm_one: 'Close and cancel {{amount}}',
       confirm_other: 'Close and cancel {{amount}}',
+      cancel: 'Keep it open',
       done: 'Business closed',
       doneMessage: '{{businessName}} no longer issues or accepts vouchers.',
     },
@@ -92,7 +93,7 @@ export const deletion = defineResources(
     consequences: {
       title: 'A partir de {{date}}',
       erased: 'Seus dados são apagados',
-      erasedHint: 'Nome, e-mail e celular. Você sai de todas as equipes.',
+      erasedHint: 'Nome, e-mail, celular e acesso a equipes.',
       vouchers: 'Seus vales são cancelados',
       vouchersHint: 'O saldo que sobrar não pode ser recuperado.',
       kept: 'Ficam só os valores',
@@ -147,6 +148,7 @@ export const deletion = defineResources(
       confirm_zero: 'Encerrar de vez',
       confirm_one: 'Encerrar e cancelar {{amount}}',
       confirm_other: 'Encerrar e cancelar {{amount}}',
+      cancel: 'Manter aberto',
       done: 'Estabelecimento encerrado',
       doneMessage: '{{businessName}} não emite nem aceita mais vales.',
     },
