@@ -1,4 +1,4 @@
-import { observable, type Observable } from '@legendapp/state';
+import { batch, observable, type Observable } from '@legendapp/state';
 import { syncObservable } from '@legendapp/state/sync';
 import type { CacheStorage } from '@/services/types';
 
@@ -32,4 +32,13 @@ export function createPersistedObservable<Value extends object>(
     },
   });
   return value$ as unknown as Observable<Value>;
+}
+
+/** Of the entries whose key starts with `keyPrefix`, keeps the `maxEntryCount` last updated. */
+export function evictOldestEntries(entries$: Observable<QueryEntries>, keyPrefix: string, maxEntryCount: number): void {
+  const evictedEntries = Object.entries(entries$.peek())
+    .filter(([key]) => key.startsWith(keyPrefix))
+    .sort(([, left], [, right]) => (right?.updatedAt ?? 0) - (left?.updatedAt ?? 0))
+    .slice(maxEntryCount);
+  batch(() => evictedEntries.forEach(([key]) => entries$[key]?.delete()));
 }

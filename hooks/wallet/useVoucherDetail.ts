@@ -1,7 +1,8 @@
 import { useValue } from '@legendapp/state/react';
+import { useEffect } from 'react';
 import { useStore } from '@/contexts/RuntimeContext';
 import { getData } from '@/services/api/client';
-import type { QueryEntry } from '@/store/cache';
+import { evictOldestEntries, type QueryEntry } from '@/store/cache';
 import type { CustomerVoucherDetail, Transaction, Voucher } from '@/types/api';
 import { advanceVoucher } from '@/utils/staleVouchers';
 import type { Page } from '../usePagedList';
@@ -12,6 +13,9 @@ import { getWalletKey, omitVoucherCode, WALLET_FILTERS } from './useWallet';
 
 /** As many as the server's detail holds. */
 const LATEST_TRANSACTION_COUNT = 20;
+const DETAIL_KEY_PREFIX = 'voucher:';
+/** The whole cache is parsed at each launch, so it must not grow with every voucher ever opened. */
+const MAX_CACHED_DETAIL_COUNT = 30;
 
 export type VoucherDetail = Omit<CustomerVoucherDetail, 'code'>;
 
@@ -48,8 +52,13 @@ function selectNewestDetail(
 
 /** Has data at once, and offline, for every voucher that the Wallet has listed. */
 export function useVoucherDetail(id: string): Query<VoucherDetail> {
+  const { persistedQueries$ } = useStore();
+  useEffect(() => {
+    evictOldestEntries(persistedQueries$, DETAIL_KEY_PREFIX, MAX_CACHED_DETAIL_COUNT);
+  }, [persistedQueries$]);
+
   const query = useQuery<VoucherDetail>({
-    key: `voucher:${id}`,
+    key: DETAIL_KEY_PREFIX + id,
     isPersisted: true,
     fetch: (api) =>
       api
