@@ -35,7 +35,11 @@ export function createPersistedObservable<Value extends object>(
 }
 
 /** Of the entries whose key starts with `keyPrefix`, keeps the `maxEntryCount` last updated. */
-export function evictOldestEntries(entries$: Observable<QueryEntries>, keyPrefix: string, maxEntryCount: number): void {
+export function evictOldestEntries(
+  entries$: Observable<QueryEntries>,
+  keyPrefix: string,
+  maxEntryCount: number,
+): void {
   const evictedEntries = Object.entries(entries$.peek())
     .filter(([key]) => key.startsWith(keyPrefix))
     .sort(([, left], [, right]) => (right?.updatedAt ?? 0) - (left?.updatedAt ?? 0))

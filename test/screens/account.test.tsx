@@ -1,4 +1,5 @@
 import { screen } from 'expo-router/testing-library';
+import { Switch } from 'react-native';
 import { addRepresentative } from '@/dev/fake-api/records';
 import { advanceTime, createScenario, press, setOnline, typeText } from '../support/app';
 import { neverRespond, respondWithError, respondWithJson } from '../support/services';
@@ -159,10 +160,10 @@ describe('preferences', () => {
     await launchApp('/account', customer);
 
     await setSwitch('E-mail notifications', false);
-    expect(screen.getByRole('switch')).not.toBeChecked();
+    expect(screen.UNSAFE_getByType(Switch).props.value).toBe(false);
     await advanceTime(10_000);
 
-    expect(screen.getByRole('switch')).toBeChecked();
+    expect(screen.UNSAFE_getByType(Switch).props.value).toBe(true);
     expect(screen.getByText('You are offline.')).toBeOnTheScreen();
   });
 });
