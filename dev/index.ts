@@ -5,6 +5,7 @@ import { createApp } from '@/bootstrap/createApp';
 import { createDeviceServices } from '@/services/device/createDeviceServices';
 import type { Services } from '@/services/types';
 import { createBrowserServices } from './browser/createBrowserServices';
+import { silenceListWarning } from './browser/silenceListWarning';
 import { createFakeApi } from './fake-api/createFakeApi';
 import { createSampleState } from './fake-api/sampleState';
 
@@ -31,4 +32,5 @@ function createDevServices(): Services {
   };
 }
 
+if (Platform.OS === 'web') silenceListWarning();
 registerRootComponent(createApp(createDevServices()));
