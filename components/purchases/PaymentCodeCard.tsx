@@ -4,7 +4,6 @@ import { useWindowDimensions, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { FooterNote } from '@/components/ui/FooterNote';
 import { QrCode } from '@/components/ui/QrCode';
 import { useServices } from '@/contexts/RuntimeContext';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
@@ -42,7 +41,9 @@ export function PaymentCodeCard({ code, label, hint, shareMessage }: PaymentCode
   return (
     <Card className="gap-3 p-4">
       <QrCode value={code} size={Math.min(MAX_QR_SIZE, Math.round(height * 0.38))} label={label} />
-      <FooterNote>{hint}</FooterNote>
+      <AppText size="xs" color="textMuted" className="text-center">
+        {hint}
+      </AppText>
       <View className="rounded-tile bg-surface-muted px-3 py-2.5">
         <AppText size="xs" color="textMuted" numberOfLines={1}>
           {code}

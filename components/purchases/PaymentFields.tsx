@@ -29,7 +29,7 @@ export function PaymentFields({ control, options }: PaymentFieldsProps): ReactEl
   const isConfirmed = useController({ control, name: 'isConfirmed' }).field;
   const isManual = method.value === 'manual';
   const needsPixKey = tenderType.value === 'pix' && !isConfirmed.value && options?.isPixAvailable === false;
-  const linkRow = { icon: 'link-outline', title: t('purchases.methods.link') } as const;
+  const linkRow = { icon: 'link-outline', title: t('purchases.form.link') } as const;
 
   return (
     <>

@@ -27,19 +27,6 @@ const OWNER_DECISIONS: Record<Purchase['method'], Partial<Record<PurchaseStatus,
   link: { pending: ['fail'] },
 };
 
-/** A replacement covers only what was not spent, and its address is typed again: it may have been wrong. */
-function getIssuePrefill(purchase: Purchase): Record<string, string | number | undefined> {
-  const { id, amountCents, autoIssue, customer, spentCents, voucherId } = purchase;
-  const email = (autoIssue?.recipient ?? customer)?.email;
-  const isEmailUsable = voucherId === null && email && !email.includes('•');
-  return {
-    purchaseId: id,
-    campaignId: autoIssue?.campaignId,
-    valueCents: Math.max(0, (autoIssue?.valueCents ?? amountCents) - spentCents),
-    customerEmail: isEmailUsable ? email : undefined,
-  };
-}
-
 export function PurchaseDetail({
   purchase,
   query,
@@ -87,7 +74,7 @@ export function PurchaseDetail({
       isCompact={!isVoucherPending}
       icon="ticket-outline"
       label={t('purchases.detail.issueVoucher')}
-      onPress={() => router.push({ pathname: '/business/issue', params: getIssuePrefill(purchase) })}
+      onPress={() => router.push({ pathname: '/business/issue', params: { purchaseId: purchase.id } })}
     />
   );
   const mainButton =

@@ -21,7 +21,7 @@ const APPEARANCES = {
 export function PurchaseSummary({ purchase }: { purchase: Purchase }): ReactElement {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
-  const { businessName } = useMembership();
+  const { businessName, role } = useMembership();
   const { status, method, paymentUrl, pixPayload } = purchase;
   const [initialStatus] = useState(status);
   const title = t(`purchases.detail.headings.${status}`);
@@ -29,8 +29,10 @@ export function PurchaseSummary({ purchase }: { purchase: Purchase }): ReactElem
   const code = pixPayload ?? paymentUrl;
 
   if (status !== 'pending' || code === null) {
+    const counterHintKey =
+      role === 'owner' ? 'purchases.detail.confirmWhenPaid' : 'purchases.detail.ownerConfirms';
     const message = {
-      pending: t(method === 'link' ? 'purchases.detail.linkMissing' : 'purchases.detail.ownerConfirms'),
+      pending: t(method === 'link' ? 'purchases.detail.linkMissing' : counterHintKey),
       failed: hasAmountMismatch(purchase) ? undefined : t('purchases.detail.failedHint'),
       confirmed: undefined,
       refunded: undefined,
@@ -58,7 +60,7 @@ export function PurchaseSummary({ purchase }: { purchase: Purchase }): ReactElem
       <PaymentCodeCard
         code={code}
         label={t(`purchases.detail.${kind}Code`)}
-        hint={t(`purchases.detail.${kind}Hint`)}
+        hint={t(`purchases.detail.${kind}Hint`, { reference: purchase.reference })}
         // A bank's app takes the BR Code only with no other text around it.
         shareMessage={pixPayload ?? t('purchases.detail.shareMessage', { amount, businessName, url: code })}
       />

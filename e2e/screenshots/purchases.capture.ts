@@ -47,7 +47,7 @@ test('the first purchase', async ({ page, t, capture, captureQueryStates }) => {
   await capture('new-purchase-invalid');
 
   await fillField(page, t('purchases.form.amount'), '100,00');
-  await press(page, new RegExp(t('purchases.methods.link')), 'radio');
+  await press(page, new RegExp(t('purchases.form.link')), 'radio');
   await press(page, t('purchases.form.isGift'), 'switch');
   await fillField(page, t('purchases.form.recipient'), 'joao@example.com');
   await capture('new-purchase-gift');
@@ -84,6 +84,21 @@ test('purchases that need attention, with long names', async ({ page, t, capture
   await openApp(page, '/business/purchases', owner);
   await findText(page, t('purchases.wrongAmount')).waitFor();
   await capture('purchases-long');
+
+  await press(page, t('common.tabs.dashboard'), 'tab');
+  await findText(page, t('purchases.dashboard.pending')).scrollIntoViewIfNeeded();
+  await capture('purchases-dashboard');
+
+  await openApp(page, '/business/issue', owner);
+  await press(page, `${t('purchases.linkField.label')}: ${t('purchases.linkField.none')}`);
+  await page.getByRole('radio').first().waitFor();
+  await capture('purchases-picker');
+  await page.getByRole('radio').first().click();
+  await capture('purchases-picked');
+
+  await page.goto(undelivered.paymentUrl);
+  await press(page, 'Refund');
+  await capture('purchases-fake-checkout');
 });
 
 test('Pix settings', async ({ page, t, capture, captureQueryStates }) => {

@@ -296,6 +296,42 @@ describe('Purchase detail', () => {
   });
 });
 
+describe('Purchases on other screens', () => {
+  test("the Dashboard's See all opens the pending purchases", async () => {
+    const { owner, addPurchase, launchApp } = createSaleScenario();
+    addPurchase();
+    await launchApp('/business/dashboard', owner);
+
+    fireEvent.press(screen.getAllByRole('button', { name: 'See all' })[0]);
+    await advanceTime(0);
+
+    expect(screen.getByRole('radio', { name: 'Pending' })).toBeChecked();
+  });
+
+  test('the Dashboard lists a paid purchase that has no voucher', async () => {
+    const { owner, addPurchase, launchApp } = createSaleScenario();
+    addPurchase().status = 'confirmed';
+
+    await launchApp('/business/dashboard', owner);
+
+    expect(screen.getByText('Paid, with no voucher')).toBeOnTheScreen();
+  });
+
+  test('Issue voucher links the purchase that was picked', async () => {
+    const { state, owner, customer, addPurchase, launchApp } = createSaleScenario();
+    const purchase = addPurchase();
+    await launchApp('/business/issue', owner);
+    await typeText('Customer', customer.email);
+
+    await press('Linked purchase (optional): None');
+    await press(/100\.00/, 'radio');
+    await press('Review');
+    await press(/^Issue R\$/);
+
+    expect(state.vouchers).toMatchObject([{ purchaseId: purchase.id }]);
+  });
+});
+
 describe('Pix settings', () => {
   async function openSettings(settings) {
     const { owner, device, launchApp } = createSaleScenario();

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PixSettingsForm } from '@/components/purchases/PixSettingsForm';
-import { ErrorState } from '@/components/ui/ErrorState';
 import { Header } from '@/components/ui/Header';
+import { QueryPlaceholder } from '@/components/ui/QueryContent';
 import { Screen } from '@/components/ui/Screen';
-import { Skeleton, SkeletonBlock, SkeletonRows } from '@/components/ui/Skeleton';
+import { SkeletonBlock } from '@/components/ui/Skeleton';
 import { useQuery } from '@/hooks/useQuery';
 import { getData } from '@/services/api/client';
 
@@ -19,15 +19,16 @@ export default function PixSettingsScreen(): ReactElement {
 
   return (
     <Screen header={<Header title={t('purchases.pix.title')} />}>
-      {query.error === undefined ? (
-        <Skeleton>
-          <SkeletonRows rowCount={1} />
-          <SkeletonBlock className="mt-6 h-[52px] rounded-control" />
-          <SkeletonBlock className="mt-6 h-[52px] rounded-control" />
-        </Skeleton>
-      ) : (
-        <ErrorState error={query.error} onRetry={query.refresh} />
-      )}
+      <QueryPlaceholder
+        query={query}
+        skeleton={
+          <>
+            <SkeletonBlock className="h-36 rounded-ticket" />
+            <SkeletonBlock className="mt-6 h-[52px] rounded-control" />
+            <SkeletonBlock className="mt-6 h-[52px] rounded-control" />
+          </>
+        }
+      />
     </Screen>
   );
 }
