@@ -1,37 +1,11 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
-import { addRepresentative, debitVoucher, findOrCreateUser } from '@/dev/fake-api/records';
-import { advancePurchase, createPurchase } from '@/dev/fake-api/routes/purchases';
-import { advanceTime, createScenario, press, setOnline, typeText } from '../support/app';
-import { neverRespond, respondWithError, respondWithJson } from '../support/services';
+import { debitVoucher } from '@/dev/fake-api/records';
+import { advancePurchase } from '@/dev/fake-api/routes/purchases';
+import { advanceTime, press, typeText } from '../support/app';
+import { createSaleScenario } from '../support/purchases';
+import { neverRespond, respondWithError } from '../support/services';
 
 const LINK = { method: 'link', tenderType: undefined };
-const PIX_SETTINGS = { pixKey: 'pix@example.com', pixKeyType: 'email', pixCity: 'Recife' };
-const EMPTY_PIX_SETTINGS = { pixKey: null, pixKeyType: null, pixCity: null };
-
-function createSaleScenario() {
-  const scenario = createScenario();
-  const { state, owner, customer, campaign, launchApp } = scenario;
-  return {
-    ...scenario,
-    addPurchase: (fields = {}) =>
-      createPurchase(state, owner, {
-        amountCents: 10_000,
-        method: 'manual',
-        tenderType: 'cash',
-        customerEmail: customer.email,
-        autoIssue: { campaignId: campaign.id },
-        ...fields,
-      }),
-    addMember: (permissions) =>
-      addRepresentative(state, owner, findOrCreateUser(state, 'caio@example.com'), { permissions }),
-    openPurchase: (purchase, member = owner) => launchApp(`/business/purchases/${purchase.id}`, member),
-  };
-}
-
-async function setSwitch(label, value) {
-  fireEvent(screen.getByLabelText(label), 'valueChange', value);
-  await advanceTime(0);
-}
 
 describe('Purchases', () => {
   test('a row shows the amount, status, customer and method', async () => {
@@ -71,115 +45,6 @@ describe('Purchases', () => {
     await press(/100\.00/);
 
     expect(screen.getByText('Waiting for payment')).toBeOnTheScreen();
-  });
-});
-
-describe('New purchase', () => {
-  async function fillSale(scenario, member = scenario.owner) {
-    const app = await scenario.launchApp('/business/new-purchase', member);
-    await typeText('Amount', '100,00');
-    await typeText(/^Customer/, 'marina@example.com');
-    return app;
-  }
-
-  function offerLinks(device) {
-    device.intercept(
-      'GET /purchases/options',
-      respondWithJson({ isLinkAvailable: true, isPixAvailable: true }),
-    );
-  }
-
-  test('a link purchase opens on its QR code', async () => {
-    const scenario = createSaleScenario();
-    offerLinks(scenario.device);
-    await fillSale(scenario);
-
-    await press(/Payment link/, 'radio');
-    await press('Create payment link');
-
-    expect(screen.getByLabelText('QR code of the payment link')).toBeOnTheScreen();
-    expect(scenario.state.purchases).toMatchObject([
-      { method: 'link', tenderType: null, amountCents: 10_000 },
-    ]);
-  });
-
-  test('without a provider, the link option cannot be chosen and says why', async () => {
-    await fillSale(createSaleScenario());
-
-    expect(screen.queryByRole('radio', { name: /Payment link/ })).toBeNull();
-    expect(screen.getByText('Not available: no payment provider is connected')).toBeOnTheScreen();
-  });
-
-  test('a retry after a provider failure repeats the idempotency key', async () => {
-    const scenario = createSaleScenario();
-    const keys = [];
-    offerLinks(scenario.device);
-    scenario.device.intercept('POST /purchases', (request) => {
-      keys.push(request.headers.get('idempotency-key'));
-      return respondWithError('service_unavailable', { reason: 'payment_provider_failed' })();
-    });
-    await fillSale(scenario);
-    await press(/Payment link/, 'radio');
-
-    await press('Create payment link');
-    await press('Create payment link');
-
-    expect(screen.getByText(/The payment provider did not answer/)).toBeOnTheScreen();
-    expect(keys).toEqual([expect.any(String), keys[0]]);
-  });
-
-  test('the owner records and confirms a gift in one step', async () => {
-    const scenario = createSaleScenario();
-    await fillSale(scenario);
-
-    await setSwitch('Already received', true);
-    await setSwitch('It is a gift', true);
-    await typeText("Recipient's e-mail", ' Joao@Example.com ');
-    await press('Record and confirm');
-
-    const recipient = findOrCreateUser(scenario.state, 'joao@example.com');
-    expect(scenario.state.vouchers).toMatchObject([{ customerUserId: recipient.id, valueCents: 10_000 }]);
-  });
-
-  test('a voucher needs a customer', async () => {
-    const scenario = createSaleScenario();
-    await fillSale(scenario);
-    await typeText(/^Customer/, '');
-
-    await press('Record purchase');
-
-    expect(screen.getByText(/Say who gets the voucher/)).toBeOnTheScreen();
-    expect(scenario.state.purchases).toEqual([]);
-  });
-
-  test('fields that were hidden again neither block the purchase nor are sent', async () => {
-    const scenario = createSaleScenario();
-    await fillSale(scenario);
-    await setSwitch('It is a gift', true);
-    await press('Record purchase');
-
-    await setSwitch('Issue a voucher', false);
-    await press('Record purchase');
-
-    expect(scenario.state.purchases).toMatchObject([{ autoIssue: null }]);
-  });
-
-  test('a member with only the purchases permission can neither confirm nor issue', async () => {
-    const scenario = createSaleScenario();
-
-    await fillSale(scenario, scenario.addMember(['purchases']));
-
-    expect(screen.queryByLabelText('Already received')).toBeNull();
-    expect(screen.queryByLabelText('Issue a voucher')).toBeNull();
-  });
-
-  test('offline, the form says so', async () => {
-    const scenario = createSaleScenario();
-    await fillSale(scenario);
-
-    await setOnline(scenario.device, false);
-
-    expect(screen.getByText('You are offline.')).toBeOnTheScreen();
   });
 });
 
@@ -329,50 +194,5 @@ describe('Purchases on other screens', () => {
     await press(/^Issue R\$/);
 
     expect(state.vouchers).toMatchObject([{ purchaseId: purchase.id }]);
-  });
-});
-
-describe('Pix settings', () => {
-  async function openSettings(settings) {
-    const { owner, device, launchApp } = createSaleScenario();
-    device.intercept('GET /business/pix', () => respondWithJson(settings)());
-    await launchApp('/business/pix', owner);
-    return device;
-  }
-
-  test('saving shows the key as the server stored it', async () => {
-    const settings = { ...EMPTY_PIX_SETTINGS };
-    const device = await openSettings(settings);
-    device.intercept('PUT /business/pix', () => respondWithJson(Object.assign(settings, PIX_SETTINGS))());
-    await typeText('Pix key', ' Pix@Example.com');
-    await typeText('City', 'Recife');
-
-    await press('Save');
-
-    expect(screen.getByText('pix@example.com')).toBeOnTheScreen();
-    expect(screen.getByText(/^Saved\./)).toBeOnTheScreen();
-  });
-
-  test('a refused key is explained and stays typed', async () => {
-    const device = await openSettings(PIX_SETTINGS);
-    device.intercept(
-      'PUT /business/pix',
-      respondWithError('invalid_request', { field: 'pixKey', reason: 'ambiguous_pix_key' }),
-    );
-    await typeText('Pix key', '51998259765');
-
-    await press('Save');
-
-    expect(screen.getByText(/That could be a CPF or a mobile number/)).toBeOnTheScreen();
-    expect(screen.getByDisplayValue('51998259765')).toBeOnTheScreen();
-  });
-
-  test('removing the key asks first', async () => {
-    const device = await openSettings(PIX_SETTINGS);
-
-    await press('Remove key');
-
-    expect(screen.getByText('Remove the Pix key?')).toBeOnTheScreen();
-    expect(device.requests).not.toContain('DELETE /business/pix');
   });
 });

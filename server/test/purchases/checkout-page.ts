@@ -16,7 +16,7 @@ export const renderCheckoutPage = Handlebars.compile<CheckoutPage>(`<!doctype ht
   main { max-width: 400px; margin: auto; overflow: hidden; border-radius: 22px; background: #FFF; box-shadow: 0 4px 12px #0000000F }
   header { padding: 24px; background: #FABB5B }
   h1 { margin: 0; font-size: 16px; font-weight: 600 }
-  strong { display: block; margin-top: 8px; font-size: 40px; line-height: 48px }
+  strong { display: block; margin-top: 8px; font-size: min(40px, 9vw); line-height: 48px }
   form { display: grid; gap: 12px; padding: 24px }
   p { margin: 0 0 8px; color: #6B655A }
   [role=status] { padding: 12px 16px; border-radius: 14px; background: #FCE9E6; color: #BE2F22; font-weight: 600 }
