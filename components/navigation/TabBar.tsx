@@ -23,17 +23,20 @@ function TabLabel({ label, isSelected = false }: { label: string; isSelected?: b
   // Five labels share the width, so they shrink on the narrowest phones.
   const fontSize = useWindowDimensions().width < 360 ? 10 : 12;
   return (
-    <AppText
-      size="xs"
-      weight={isSelected ? 'semibold' : 'regular'}
-      color="onPrimary"
-      numberOfLines={1}
-      adjustsFontSizeToFit
-      maxFontSizeMultiplier={1.2}
-      style={{ fontSize }}
-    >
-      {label}
-    </AppText>
+    // Wider than its tab, so that a long label uses the room that short neighbors leave.
+    <View className="-mx-1.5 items-center self-stretch">
+      <AppText
+        size="xs"
+        weight={isSelected ? 'semibold' : 'regular'}
+        color="onPrimary"
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        maxFontSizeMultiplier={1.2}
+        style={{ fontSize }}
+      >
+        {label}
+      </AppText>
+    </View>
   );
 }
 

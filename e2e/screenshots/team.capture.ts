@@ -76,6 +76,12 @@ test('profiles', async ({ page, t, capture }) => {
   await capture('profiles-invitation-long');
 });
 
+test('the tab bar with every permission', async ({ page, t, capture }) => {
+  await openApp(page, '/business/campaigns', await createOwner());
+  await findText(page, t('common.tabs.purchases')).waitFor();
+  await capture('profiles-all-tabs');
+});
+
 test('an invitation for a user with no name', async ({ page, t, capture }) => {
   const invitee = await createInvitee(await createOwner(), ['validate'], null);
   await openApp(page, `/invitation?id=${invitee.membershipId}`, invitee);
