@@ -113,10 +113,8 @@ describe('time zone', () => {
     });
   });
 
-  test(
-    'a voucher issued in parallel with a change expires in the resulting zone',
-    { repeats: 20 },
-    async () => {
+  test('a voucher issued in parallel with a change expires in the resulting zone', async () => {
+    for (let round = 0; round < 20; round += 1) {
       const owner = await createOwner(server);
       const campaign = await createCampaign(owner, { rules: { expiryDate: '2027-03-31' } });
 
@@ -127,6 +125,6 @@ describe('time zone', () => {
 
       const { timezone } = (await owner.get('/business')).body;
       expect(voucher.rules.expiresAt).toBe(END_OF_MARCH_31[timezone]);
-    },
-  );
+    }
+  });
 });

@@ -5,6 +5,7 @@ import { users } from '../../db/schema/users.ts';
 import { addLocalDays, getEndOfLocalDate } from '../../utils/local-date.ts';
 import { describeCustomer, type Person } from '../customers/privacy.ts';
 import type { Period } from '../reports/period.ts';
+import { getCodeLastFour } from '../vouchers/codes.ts';
 import type { Cell } from './csv.ts';
 import type { Labels } from './labels.ts';
 
@@ -38,5 +39,5 @@ export function formatCustomer(customer: Person | null, isEmailVisible: boolean)
 
 /** The prefix also stops Excel from reading `2E34` as a number. */
 export function maskVoucherCode(code: string): string {
-  return `••••${code.slice(-4)}`;
+  return `••••${getCodeLastFour(code)}`;
 }

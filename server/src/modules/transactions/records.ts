@@ -8,6 +8,7 @@ import { users } from '../../db/schema/users.ts';
 import { vouchers } from '../../db/schema/vouchers.ts';
 import type { Member } from '../auth/sessions.ts';
 import { describeCustomer, type Person } from '../customers/privacy.ts';
+import { getCodeLastFour } from '../vouchers/codes.ts';
 import { serializeBusinessVoucher, VOUCHER_RECORD_FIELDS, type VoucherRecord } from '../vouchers/records.ts';
 import { findReversalRefusal } from './reversal-rules.ts';
 import type { BusinessTransaction, Receipt, Transaction } from './schemas.ts';
@@ -93,7 +94,7 @@ export function serializeBusinessTransaction(
     actorUserId: transaction.actorUserId,
     actorName: actor?.displayName ?? actor?.email ?? null,
     customer: describeCustomer(customer, voucher.isCustomerEmailVisible),
-    codeLastFour: voucher.code.slice(-4),
+    codeLastFour: getCodeLastFour(voucher.code),
     canReverse: findReversalRefusal(record, member, now) === null,
     ...serializeTransaction(record),
   };

@@ -11,6 +11,11 @@ export function generateVoucherCode(): string {
   ).join('');
 }
 
+/** The only part of a code that a business may see or search by. */
+export function getCodeLastFour(code: string): string {
+  return code.slice(-4);
+}
+
 /** A typed code: case, spaces and hyphens are ignored. */
 export const voucherCodeSchema = z
   .string()

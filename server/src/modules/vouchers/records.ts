@@ -8,6 +8,7 @@ import { requireRecord } from '../../errors.ts';
 import { countDaysBetween, getLocalDate, getWeekday } from '../../utils/local-date.ts';
 import { describeCustomer, type Person } from '../customers/privacy.ts';
 import { findPresentationError, getEffectiveStatus, isWeekdayAllowed } from '../redemptions/rules.ts';
+import { getCodeLastFour } from './codes.ts';
 import type { BusinessVoucher, Voucher } from './schemas.ts';
 import { serializeRules } from './usage-rules.ts';
 
@@ -95,7 +96,7 @@ export function serializeVoucher(
 export function serializeBusinessVoucher(record: VoucherRecord, now: Date): BusinessVoucher {
   const { voucher, customer } = record;
   return {
-    codeLastFour: voucher.code.slice(-4),
+    codeLastFour: getCodeLastFour(voucher.code),
     customer: describeCustomer(customer, voucher.isCustomerEmailVisible),
     purchaseId: voucher.purchaseId,
     issuedBy: voucher.issuedBy,

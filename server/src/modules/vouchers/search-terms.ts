@@ -1,5 +1,6 @@
 import { ApiError } from '../../errors.ts';
 import { phoneSchema } from '../users/phone.ts';
+import { getCodeLastFour } from './codes.ts';
 
 /** One reading of a search query. */
 export interface SearchTerm {
@@ -14,7 +15,7 @@ export interface SearchTerm {
 function findCodeSuffix(query: string): string | null {
   const characters = query.replace(/[\s\p{Dash}•]/gu, '').toUpperCase();
   const isCode = /^[0-9A-Z]{4}$/.test(characters) || /^(?=.*\d)[0-9A-Z]{8}$/.test(characters);
-  return isCode ? characters.slice(-4) : null;
+  return isCode ? getCodeLastFour(characters) : null;
 }
 
 function findPhone(query: string): string | null {
