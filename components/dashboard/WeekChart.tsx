@@ -42,7 +42,8 @@ function Bars({
       barWidth={width / bars.length - BAR_GAP}
       barBorderRadius={7}
       spacing={BAR_GAP}
-      initialSpacing={BAR_GAP / 2}
+      // BarChart pads two nested views by this, so the container provides the offset instead.
+      initialSpacing={0}
       endSpacing={0}
       yAxisLabelWidth={0}
       yAxisThickness={0}
@@ -67,7 +68,11 @@ export function WeekChart({ dailyTotals, selectedDate, onSelect }: WeekChartProp
       style={{ marginHorizontal: -BAR_GAP / 2 }}
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
     >
-      <View aria-hidden className="absolute inset-x-0 overflow-hidden" style={{ height: chartHeight }}>
+      <View
+        aria-hidden
+        className="absolute right-0 overflow-hidden"
+        style={{ left: BAR_GAP / 2, height: chartHeight }}
+      >
         {width > 0 && <Bars dailyTotals={dailyTotals} selectedDate={selectedDate} width={width} />}
       </View>
       <View role="radiogroup" aria-label={t('dashboard.chart')} className="flex-row">
