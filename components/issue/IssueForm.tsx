@@ -4,6 +4,7 @@ import { FormProvider, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { Header } from '@/components/ui/Header';
+import { IconButton } from '@/components/ui/IconButton';
 import { FormScreen, Screen } from '@/components/ui/Screen';
 import { SubmitStatus } from '@/components/ui/SubmitStatus';
 import { findSelectedCampaign } from '@/hooks/campaigns/useIssuableCampaigns';
@@ -61,20 +62,34 @@ export function IssueForm({ campaigns, defaultValues }: IssueFormProps): ReactEl
     if (campaign) setDraft(createIssueDraft(values, campaign));
   }, submission.clearError);
 
-  const header = <Header title={t('issue.title')} navigation="close" />;
   if (campaigns.data?.length === 0 && !isDirty && !draft) {
     return (
-      <Screen header={header}>
+      <Screen header={<Header title={t('issue.title')} navigation="close" />}>
         <NoIssuableCampaign />
       </Screen>
     );
   }
 
+  const bulkIssueButton = (
+    <IconButton
+      name="people-outline"
+      label={t('campaigns.actions.bulkIssue')}
+      onPress={() =>
+        router.push({ pathname: '/business/bulk-issue', params: campaign && { campaignId: campaign.id } })
+      }
+    />
+  );
   const validationMessage = Object.keys(errors).length > 0 ? t('campaigns.form.hasErrors') : undefined;
   return (
     <FormProvider {...form}>
       <FormScreen
-        header={header}
+        header={
+          <Header
+            title={t('issue.title')}
+            navigation="close"
+            trailing={defaultValues.purchaseId === null && bulkIssueButton}
+          />
+        }
         footer={
           <>
             {!draft && <SubmitStatus errorMessage={submission.errorMessage ?? validationMessage} />}

@@ -1,11 +1,10 @@
 import { screen } from 'expo-router/testing-library';
-import { LOOKUP_DEBOUNCE_MS } from '@/components/customers/useCustomerLookup';
-import { addRepresentative, createCampaign, findOrCreateUser } from '@/dev/fake-api/records';
-import { advanceTime, createScenario, press, setOnline, typeText } from '../support/app';
+import { addRepresentative, createCampaign } from '@/dev/fake-api/records';
+import { createScenario, press, setOnline, typeText } from '../support/app';
 import { dropNextResponse, pickDate, setSwitch } from '../support/forms';
+import { confirmIssue, enterCustomer, openIssue, reviewAndConfirm } from '../support/issue';
 import { respondWithError, respondWithJson } from '../support/services';
 
-const PHONE = '+5531988880000';
 const OTHER_CAMPAIGN = {
   name: 'Winter',
   category: 'gift',
@@ -13,25 +12,6 @@ const OTHER_CAMPAIGN = {
   defaultValueCents: 2000,
   status: 'active',
 };
-
-async function openIssue(prepareScenario = () => undefined) {
-  const scenario = createScenario();
-  scenario.customer.phone = PHONE;
-  prepareScenario(scenario);
-  return { ...scenario, ...(await scenario.launchApp('/business/issue', scenario.owner)) };
-}
-
-async function enterCustomer(text = 'marina@example.com') {
-  await typeText('Customer', text);
-  await advanceTime(LOOKUP_DEBOUNCE_MS);
-}
-
-const confirmIssue = () => press(/^Issue R\$/);
-
-async function reviewAndConfirm() {
-  await press('Review');
-  await confirmIssue();
-}
 
 describe('issuing', () => {
   test("uses the campaign's value and leads to the voucher", async () => {
@@ -79,6 +59,14 @@ describe('issuing', () => {
 
     expect(screen.getByText('This campaign is not issuing vouchers today.')).toBeOnTheScreen();
     expect(screen.getByLabelText('Customer')).toHaveDisplayValue('marina@example.com');
+  });
+
+  test('to many customers is one tap away', async () => {
+    const { getPathname } = await openIssue();
+
+    await press('Issue to many customers');
+
+    expect(getPathname()).toBe('/business/bulk-issue');
   });
 
   test('is not offered offline', async () => {
@@ -188,100 +176,6 @@ describe('the campaign', () => {
     await launchApp('/business/issue', addRepresentative(state, owner, customer, { permissions: ['issue'] }));
 
     expect(screen.getByText('Ask the owner to activate a campaign.')).toBeOnTheScreen();
-  });
-});
-
-describe('the customer', () => {
-  test('is found by an address in any case and with spaces around it', async () => {
-    const { state, customer } = await openIssue();
-    await enterCustomer(' MARINA@EXAMPLE.COM ');
-    expect(screen.getByText('Marina S. is on Valinho')).toBeOnTheScreen();
-
-    await reviewAndConfirm();
-
-    expect(state.vouchers).toMatchObject([{ customerUserId: customer.id }]);
-  });
-
-  test('without an account is pointed out', async () => {
-    await openIssue();
-
-    await enterCustomer('new@example.com');
-
-    expect(screen.getByText(/No account has this e-mail yet/)).toBeOnTheScreen();
-  });
-
-  test('gets the voucher by address when the lookup fails', async () => {
-    const { state } = await openIssue(({ device }) =>
-      device.intercept('POST /customers/lookup', respondWithError('rate_limited')),
-    );
-    await enterCustomer();
-
-    await reviewAndConfirm();
-
-    expect(state.vouchers).toHaveLength(1);
-  });
-
-  test.each(['(31) 98888-0000', '5531988880000', '031988880000'])(
-    'is found by the phone %s',
-    async (phone) => {
-      await openIssue();
-
-      await enterCustomer(phone);
-
-      expect(screen.getByRole('radio', { name: /Marina S\./ })).toBeOnTheScreen();
-    },
-  );
-
-  test('is asked for the ninth digit', async () => {
-    await openIssue();
-
-    await enterCustomer('(31) 8888-0000');
-
-    expect(screen.getByText(/Add the ninth digit/)).toBeOnTheScreen();
-  });
-
-  test('is picked among those who share a phone', async () => {
-    const { state } = await openIssue();
-    const otherCustomer = findOrCreateUser(state, 'joao@example.com', {
-      displayName: 'João Pires',
-      phone: PHONE,
-    });
-    await enterCustomer('31988880000');
-    await press(/João P\./, 'radio');
-
-    await reviewAndConfirm();
-
-    expect(state.vouchers).toMatchObject([{ customerUserId: otherCustomer.id }]);
-  });
-
-  test('is never identified by a phone alone', async () => {
-    await openIssue();
-    await enterCustomer('31988880000');
-
-    await press('Review');
-
-    expect(screen.getByText(/Pick the customer who has this phone/)).toBeOnTheScreen();
-  });
-
-  test('is deselected when the phone changes', async () => {
-    await openIssue();
-    await enterCustomer('31988880000');
-    await press(/Marina S\./, 'radio');
-    await enterCustomer('31988880001');
-
-    await press('Review');
-
-    expect(screen.queryByText('Issue this voucher?')).toBeNull();
-  });
-
-  test('is looked up once for a run of keystrokes', async () => {
-    const { device } = await openIssue();
-    await typeText('Customer', 'marina@example.c');
-    await typeText('Customer', 'marina@example.co');
-
-    await enterCustomer('marina@example.com');
-
-    expect(device.requests.filter((route) => route === 'POST /customers/lookup')).toHaveLength(1);
   });
 });
 
