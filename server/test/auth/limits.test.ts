@@ -118,6 +118,15 @@ describe('code requests', () => {
     expect((await requestFrom('203.0.113.2')).status).toBe(204);
   });
 
+  test('the addresses of one IPv6 /64 share their 300 requests', async () => {
+    const requestFrom = (ipAddress) => requestCode(createEmail(), { 'x-forwarded-for': ipAddress });
+
+    const responses = await runInParallel(305, (index) => requestFrom(`2001:db8:0:1::${index}`));
+
+    expect(countOutcomes(responses)).toEqual({ success: 300, rate_limited: 5 });
+    expect((await requestFrom('2001:db8:0:2::1')).status).toBe(204);
+  });
+
   test('X-Forwarded-For is ignored unless a trusted proxy sent it', async () => {
     const requestAs = (forwardedAddress) =>
       server.app.inject({

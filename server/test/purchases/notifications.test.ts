@@ -153,3 +153,23 @@ test('after full use and a reversal, a refund cancels the restored balance', asy
   expect((await readPurchase()).spentCents).toBe(0);
   expect((await readLedger()).at(-1)).toEqual(['cancel', 10_000]);
 });
+
+test.each([
+  [
+    'asks the former owner of a closed business for a refund',
+    true,
+    ['Café Aurora recebeu um pagamento depois de encerrar'],
+  ],
+  ['sends the owner of an open business nothing', false, []],
+])('the payment of a failed link %s', async (_case, isClosed, expectedSubjects) => {
+  const { owner, decide, notify } = await createPurchaseScenario(server);
+  await decide('fail');
+  if (isClosed) await owner.post('/business/close');
+
+  await notify('approved');
+  await notify('approved');
+  await server.runJobs();
+
+  const ownerMessages = server.mailer.messages.filter(({ to }) => to === owner.email);
+  expect(ownerMessages.map(({ subject }) => subject)).toEqual(expectedSubjects);
+});

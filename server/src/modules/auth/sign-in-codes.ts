@@ -1,6 +1,7 @@
 import { randomInt } from 'node:crypto';
 import { addMinutes } from 'date-fns';
 import { and, eq, gte } from 'drizzle-orm';
+import ipaddr from 'ipaddr.js';
 import type { Context } from '../../context.ts';
 import { signInCodes } from '../../db/schema/auth.ts';
 import type { Locale } from '../../db/schema/users.ts';
@@ -21,6 +22,13 @@ const WRONG_CODES_PER_DAY: RateLimit = {
   windowSeconds: 86_400,
 };
 
+/** An IPv6 subscriber holds a whole /64, so its addresses share one counter. */
+function getSubscriberAddress(ipAddress: string): string {
+  if (!ipaddr.isValid(ipAddress)) return ipAddress;
+  const address = ipaddr.process(ipAddress);
+  return address instanceof ipaddr.IPv6 ? address.parts.slice(0, 4).join(':') : address.toString();
+}
+
 function hashCredentials(
   { config }: Context,
   email: string,
@@ -39,7 +47,7 @@ export async function sendSignInCode(
 ): Promise<void> {
   await enforceRateLimits(context, [
     { limit: REQUESTS_PER_EMAIL, subject: email },
-    { limit: REQUESTS_PER_IP, subject: ipAddress },
+    { limit: REQUESTS_PER_IP, subject: getSubscriberAddress(ipAddress) },
   ]);
 
   const code = String(randomInt(1_000_000)).padStart(6, '0');

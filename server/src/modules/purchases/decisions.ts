@@ -3,6 +3,7 @@ import type { Context } from '../../context.ts';
 import { runInTransaction } from '../../db/database.ts';
 import { purchases, type PurchaseRow, type PurchaseStatus } from '../../db/schema/purchases.ts';
 import { ApiError } from '../../errors.ts';
+import { enqueueJobs } from '../../jobs/queue.ts';
 import type { Member } from '../auth/sessions.ts';
 import type { PaymentNotification } from './provider.ts';
 import { getPurchase } from './queries.ts';
@@ -80,6 +81,12 @@ export async function applyNotification(
         ...(isApproval && { mismatchedAmountCents: isMismatch ? data.amountCents : null }),
       })
       .where(eq(purchases.id, purchase.id));
-    if (!isMismatch) await advancePurchase(transaction, lockedPurchase, status, { actorUserId: null, now });
+    if (isMismatch) return;
+
+    await advancePurchase(transaction, lockedPurchase, status, { actorUserId: null, now });
+    // A business closes only with no purchase pending, so only a failed one can be paid after that.
+    if (isApproval && purchase.status === 'failed') {
+      await enqueueJobs(transaction, 'report_payment_after_closing', [{ purchaseId: purchase.id }]);
+    }
   });
 }
