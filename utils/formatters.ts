@@ -16,6 +16,8 @@ export interface Formatters {
   formatInstantDate(instant: string): string;
   /** "Today, 09:41" or "2 Jan, 14:05", in the phone's time zone. */
   formatInstant(instant: string | number): string;
+  /** "Today", "Yesterday" or "2 Jan", in the phone's time zone. */
+  formatRecentDay(instant: string | number): string;
   /** "09:41", in the phone's time zone. */
   formatTime(instant: string | number): string;
   /** 0 is Sunday. */
@@ -61,6 +63,7 @@ export function createFormatters(locale: Locale, t: TFunction): Formatters {
     formatDate: (localDate) => formatPattern(parseLocalDate(localDate), 'd MMM yyyy'),
     formatInstantDate: (instant) => formatPattern(instant, 'd MMM yyyy'),
     formatInstant: (instant) => `${formatRecentDay(instant)}, ${formatPattern(instant, 'HH:mm')}`,
+    formatRecentDay,
     formatTime: (instant) => formatPattern(instant, 'HH:mm'),
     formatWeekday,
     formatWeekdays(weekdays) {

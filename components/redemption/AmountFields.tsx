@@ -42,7 +42,7 @@ export function AmountFields({ voucher, entry, errorMessage, isCompact }: Amount
   useAnnouncement(errorMessage);
 
   return (
-    <View className={isCompact ? 'gap-1' : 'gap-3'}>
+    <View className={`grow px-5 ${isCompact ? '-mb-2 gap-1' : 'gap-3'}`}>
       {hasBill && (
         <Pressable
           role="radio"
@@ -56,7 +56,7 @@ export function AmountFields({ voucher, entry, errorMessage, isCompact }: Amount
           <AppText weight="semibold">{formatMoney(billCents)}</AppText>
         </Pressable>
       )}
-      <View className="items-center">
+      <View className="grow items-center justify-center">
         <Pressable
           role="radio"
           aria-checked={activeField === 'amount'}

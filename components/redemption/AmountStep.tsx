@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Header } from '@/components/ui/Header';
-import { Screen } from '@/components/ui/Screen';
+import { ListScreen } from '@/components/ui/Screen';
 import type { Credential, StepProps } from '@/hooks/redemption/steps';
 import { useAmountEntry } from '@/hooks/redemption/useAmountEntry';
 import { useDebit } from '@/hooks/redemption/useDebit';
@@ -52,16 +52,10 @@ export function AmountStep({
 
   const isMaximumOffered = maxAmountCents > 0 && amountCents !== maxAmountCents;
   return (
-    <Screen
+    <ListScreen
       header={<Header title={t('validate.amount.title')} onNavigate={returnToScanner} />}
       footer={
         <>
-          <AmountFields
-            voucher={voucher}
-            entry={entry}
-            isCompact={isCompact}
-            errorMessage={isOnline ? debit.errorMessage : t('common.offline')}
-          />
           <Keypad isCompact={isCompact} onEdit={(edit) => changeEntry(() => entry.editActiveField(edit))} />
           <View className="flex-row gap-2">
             {isMaximumOffered && (
@@ -85,7 +79,20 @@ export function AmountStep({
         </>
       }
     >
-      <ScannedVoucher voucher={voucher} />
-    </Screen>
+      {/* Long terms scroll; the amount and the keypad always stay in view. */}
+      <ScrollView
+        tabIndex={0}
+        className="shrink grow-0"
+        contentContainerClassName={`px-5 pt-1 ${isCompact ? 'pb-1.5' : 'pb-4'}`}
+      >
+        <ScannedVoucher voucher={voucher} />
+      </ScrollView>
+      <AmountFields
+        voucher={voucher}
+        entry={entry}
+        isCompact={isCompact}
+        errorMessage={isOnline ? debit.errorMessage : t('common.offline')}
+      />
+    </ListScreen>
   );
 }

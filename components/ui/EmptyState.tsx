@@ -17,8 +17,12 @@ interface EmptyStateProps {
 export function EmptyState({ icon, tone, title, message, action }: EmptyStateProps): ReactElement {
   return (
     <View className="grow items-center justify-center gap-2 px-3 py-10">
-      <IconTile name={icon} tone={tone} isLarge />
-      <AppText weight="semibold" className="mt-2 max-w-full text-center">
+      <View className="items-center justify-center">
+        <View className="absolute -left-7 top-2.5 size-[60px] -rotate-12 rounded-card border border-divider bg-surface" />
+        <View className="absolute -right-7 top-2.5 size-[60px] rotate-12 rounded-card border border-divider bg-surface" />
+        <IconTile name={icon} tone={tone} isLarge />
+      </View>
+      <AppText weight="semibold" className="mt-3 max-w-full text-center">
         {title}
       </AppText>
       {message ? (

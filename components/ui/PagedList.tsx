@@ -9,6 +9,7 @@ import { useRefreshControl } from '@/hooks/useRefreshControl';
 import { Button } from './Button';
 import { RowGroupItem } from './Card';
 import { ErrorState } from './ErrorState';
+import { Section } from './Section';
 import { Skeleton, SkeletonRows } from './Skeleton';
 import { StaleDataBanner } from './StaleDataBanner';
 
@@ -17,6 +18,8 @@ interface PagedListProps<Item> {
   renderItem(item: Item): ReactElement;
   /** `rows` share one card; `cards` stand apart. */
   layout?: 'rows' | 'cards';
+  /** Consecutive `rows` with the same title share a card under that heading. */
+  getSectionTitle?(item: Item): string;
   /** Scrolls with the list. */
   header?: ReactNode;
   emptyState: ReactElement;
@@ -30,6 +33,7 @@ export function PagedList<Item extends { id: string }>({
   query,
   renderItem,
   layout = 'rows',
+  getSectionTitle,
   header,
   emptyState,
   skeleton = <SkeletonRows />,
@@ -38,6 +42,24 @@ export function PagedList<Item extends { id: string }>({
   const colors = useColors();
   const refreshControl = useRefreshControl(query.refresh);
   const items = query.data?.items ?? [];
+
+  function renderRow(item: Item, index: number): ReactElement {
+    const title = getSectionTitle?.(item);
+    const isInSameSection = (otherItem: Item | undefined): boolean =>
+      otherItem !== undefined && getSectionTitle?.(otherItem) === title;
+    const isFirst = !isInSameSection(items[index - 1]);
+    const row = (
+      <RowGroupItem isFirst={isFirst} isLast={!isInSameSection(items[index + 1])}>
+        {renderItem(item)}
+      </RowGroupItem>
+    );
+    if (!isFirst || title === undefined) return row;
+    return (
+      <View className={index > 0 ? 'pt-4' : ''}>
+        <Section title={title}>{row}</Section>
+      </View>
+    );
+  }
 
   function renderEmptyContent(): ReactElement {
     if (query.data) return emptyState;
@@ -64,13 +86,7 @@ export function PagedList<Item extends { id: string }>({
       estimatedItemSize={ESTIMATED_ITEM_HEIGHTS[layout]}
       recycleItems={false}
       renderItem={({ item, index }) =>
-        layout === 'cards' ? (
-          <View className="pb-3.5">{renderItem(item)}</View>
-        ) : (
-          <RowGroupItem isFirst={index === 0} isLast={index === items.length - 1}>
-            {renderItem(item)}
-          </RowGroupItem>
-        )
+        layout === 'cards' ? <View className="pb-3.5">{renderItem(item)}</View> : renderRow(item, index)
       }
       ListHeaderComponent={
         <View className="gap-3.5 pb-3.5">

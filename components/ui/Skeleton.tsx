@@ -25,6 +25,17 @@ export function SkeletonBlock({ className }: { className: string }): ReactElemen
   return <View className={`bg-divider ${className}`} />;
 }
 
+/** In the shape of the dark card with a screen's main amount. `children` go below the amount. */
+export function SkeletonTotal({ children }: PropsWithChildren): ReactElement {
+  return (
+    <View className="min-h-32 gap-4 rounded-ticket bg-surface-inverse p-5">
+      <View className="mt-1 h-3 w-2/5 rounded-full bg-inverse-divider opacity-50" />
+      <View className="h-9 w-3/5 rounded-tile bg-inverse-divider opacity-50" />
+      {children}
+    </View>
+  );
+}
+
 /** In the shape of a `RowGroup` of `ListRow`s. */
 export function SkeletonRows({ rowCount = 5 }: { rowCount?: number }): ReactElement {
   return (

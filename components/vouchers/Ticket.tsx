@@ -40,7 +40,8 @@ export function Ticket(props: TicketProps): ReactElement {
   const { formatMoney } = useFormatters();
   const colors = useColors();
 
-  const backgroundColor = badge ? colors.divider : color;
+  // A muted ticket keeps a translucent tint of its color, over `surfaceMuted`.
+  const backgroundColor = badge ? `${color}2E` : color;
   const textColor = badge ? colors.text : getTextColorOn(color);
   const textStyle = { color: textColor };
   const icon = getCategoryIcon(category);
@@ -54,8 +55,8 @@ export function Ticket(props: TicketProps): ReactElement {
 
   const drawing = (
     <View className="overflow-hidden rounded-ticket" style={{ backgroundColor }}>
-      <View className="absolute -right-4 top-6 -rotate-12" style={{ opacity: badge ? 0.06 : 0.14 }}>
-        <Icon name={icon} size={112} customColor={textColor} />
+      <View className="absolute -right-4 top-6 -rotate-12" style={{ opacity: badge ? 0.22 : 0.14 }}>
+        <Icon name={icon} size={112} customColor={badge ? color : textColor} />
       </View>
       <View className="px-[18px] pb-4 pt-4">
         <View className="flex-row items-start gap-2">
@@ -110,11 +111,16 @@ export function Ticket(props: TicketProps): ReactElement {
   );
 
   return onPress ? (
-    <Pressable role="button" aria-label={label} onPress={onPress} className="active:opacity-80">
+    <Pressable
+      role="button"
+      aria-label={label}
+      onPress={onPress}
+      className="rounded-ticket bg-surface-muted active:opacity-80"
+    >
       {drawing}
     </Pressable>
   ) : (
-    <View accessible role="img" aria-label={label}>
+    <View accessible role="img" aria-label={label} className="rounded-ticket bg-surface-muted">
       {drawing}
     </View>
   );

@@ -91,6 +91,20 @@ test('campaign editor', async ({ page, t, capture, captureQueryStates }) => {
   await capture('campaign-editor-category');
 });
 
+test('leaving the editor with unsaved edits', async ({ page, t, capture }) => {
+  await openApp(page, LIST_PATH, await createOwner());
+  await press(page, t('campaigns.empty.action'));
+  await fillField(page, t('campaigns.form.name'), 'Vale-presente');
+  await press(page, t('common.close'));
+  await capture('campaign-editor-discard');
+});
+
+test("a campaign's loading, error and offline states", async ({ captureQueryStates }) => {
+  const user = await createOwner();
+  const { id } = await createCampaign(user);
+  await captureQueryStates('campaign', { path: `${LIST_PATH}/${id}`, user, apiPath: `/campaigns/${id}` });
+});
+
 test('issue voucher', async ({ page, context, t, capture, captureQueryStates }) => {
   const path = '/business/issue';
   const user = await createOwner();

@@ -118,4 +118,7 @@ test('Pix settings', async ({ page, t, capture, captureQueryStates }) => {
   await press(page, t('common.save'));
   await findText(page, t('purchases.pix.saved')).waitFor();
   await capture('pix-saved');
+
+  await press(page, t('purchases.pix.remove'));
+  await capture('pix-remove-dialog');
 });

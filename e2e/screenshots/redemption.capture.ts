@@ -52,6 +52,28 @@ test('present with long names', async ({ page, t, capture }) => {
   await capture('present-long');
 });
 
+test('present a voucher on hold', async ({ page, t, capture }) => {
+  const { customer, voucher } = await createVoucherScenario({ presentationAllowed: false });
+  await openApp(page, `/present/${voucher.id}`, customer);
+  await findText(page, t('errors.codes.presentation_restricted')).waitFor();
+  await capture('present-refused');
+});
+
+test('a debit without an answer, after a restart', async ({ page, t, capture }) => {
+  const { owner, code } = await createVoucherScenario();
+  await page.route(/\/redeem(\/(?!preview).*)?$/, (route) => route.abort());
+  await openApp(page, '/business/validate', owner);
+  await enterCode(page, t, code);
+  await pressKeys(page, '2000');
+  await capture('validate-amount-no-rules');
+
+  await pressDebit(page, t);
+  await findText(page, t('common.offline')).waitFor();
+  await page.goto('/business/dashboard');
+  await findText(page, t('validate.notice.open')).waitFor();
+  await capture('dashboard-pending-debit');
+});
+
 test('validate', async ({ page, t, capture }) => {
   const { owner, code } = await createVoucherScenario({
     rules: RULES,
@@ -77,6 +99,11 @@ test('validate', async ({ page, t, capture }) => {
   await pressDebit(page, t);
   await findText(page, t('validate.receipt.title')).waitFor();
   await capture('validate-receipt');
+
+  await press(page, t('validate.receipt.undo'));
+  await press(page, new RegExp(t('transactions.reversal.confirm', { amount: '' })));
+  await findText(page, t('validate.receipt.reversedTitle')).waitFor();
+  await capture('validate-undone');
 });
 
 test('validate with long names and failures', async ({ page, t, capture }) => {

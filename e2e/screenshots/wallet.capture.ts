@@ -11,6 +11,9 @@ test('wallet', async ({ page, context, t, capture }) => {
   await findText(page, t('vouchers.status.cancelled')).waitFor();
   await capture('wallet-used');
 
+  await press(page, new RegExp(t('wallet.filters.expired')), 'radio');
+  await capture('wallet-expired');
+
   await press(page, new RegExp(t('wallet.filters.active')), 'radio');
   await press(page, /Mimo de aniversário/);
   await findText(page, t('wallet.detail.history')).waitFor();
@@ -48,6 +51,19 @@ test('a restricted voucher with long names', async ({ page, t, capture }) => {
   await openApp(page, `/vouchers/${voucher.id}`, customer);
   await findText(page, t('errors.codes.presentation_restricted')).waitFor();
   await capture('voucher-restricted-long');
+
+  await page.goto('/activity');
+  await findText(page, LONG_NAME).waitFor();
+  await capture('activity-long');
+});
+
+test('loading, error and offline states', async ({ captureQueryStates }) => {
+  const { customer: user, voucher } = await createVoucherScenario();
+  const voucherPath = `/vouchers/${voucher.id}`;
+  const historyPath = `/voucher-history?voucherId=${voucher.id}`;
+  await captureQueryStates('activity', { path: '/activity', user, apiPath: '/activity' });
+  await captureQueryStates('voucher-history', { path: historyPath, user, apiPath: '/activity' });
+  await captureQueryStates('voucher', { path: voucherPath, user: await createUser(), apiPath: voucherPath });
 });
 
 test('a long history', async ({ page, t, capture }) => {

@@ -11,18 +11,19 @@ import { useActivity } from '@/hooks/wallet/useActivity';
 
 export default function ActivityScreen(): ReactElement {
   const { t } = useTranslation();
-  const { formatInstant } = useFormatters();
+  const { formatRecentDay, formatTime } = useFormatters();
   const activity = useActivity();
 
   return (
     <ListScreen header={<TabHeader title={t('wallet.activity.title')} />}>
       <PagedList
         query={activity}
+        getSectionTitle={(transaction) => formatRecentDay(transaction.createdAt)}
         renderItem={(transaction) => (
           <TransactionRow
             transaction={transaction}
             title={transaction.businessName}
-            subtitle={`${t(`transactions.kinds.${getTransactionKind(transaction)}`)} · ${formatInstant(transaction.createdAt)}`}
+            subtitle={`${t(`transactions.kinds.${getTransactionKind(transaction)}`)} · ${formatTime(transaction.createdAt)}`}
             onPress={() => router.push(`/vouchers/${transaction.voucherId}`)}
           />
         )}

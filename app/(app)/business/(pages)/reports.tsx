@@ -5,7 +5,7 @@ import { ReportContent } from '@/components/reports/ReportContent';
 import { Header } from '@/components/ui/Header';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { Screen } from '@/components/ui/Screen';
-import { SkeletonBlock, SkeletonRows } from '@/components/ui/Skeleton';
+import { SkeletonRows, SkeletonTotal } from '@/components/ui/Skeleton';
 import { useReport } from '@/hooks/reports/useReport';
 
 export default function ReportsScreen(): ReactElement {
@@ -13,7 +13,7 @@ export default function ReportsScreen(): ReactElement {
   const { query, ...periodState } = useReport();
   const skeleton = (
     <>
-      <SkeletonBlock className="h-[132px] rounded-ticket" />
+      <SkeletonTotal />
       <SkeletonRows rowCount={6} />
     </>
   );

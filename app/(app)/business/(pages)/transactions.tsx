@@ -8,7 +8,7 @@ import { DayTransactionList } from '@/components/transactions/DayTransactionList
 import { Header } from '@/components/ui/Header';
 import { QueryPlaceholder } from '@/components/ui/QueryContent';
 import { ListScreen } from '@/components/ui/Screen';
-import { SkeletonBlock, SkeletonRows } from '@/components/ui/Skeleton';
+import { SkeletonRows, SkeletonTotal } from '@/components/ui/Skeleton';
 import { useHasPermission } from '@/contexts/MembershipContext';
 import { useQuery } from '@/hooks/useQuery';
 import { getData } from '@/services/api/client';
@@ -17,7 +17,7 @@ import { parseLocalDate } from '@/utils/dates';
 function DaySkeleton(): ReactElement {
   return (
     <>
-      <SkeletonBlock className="h-32 rounded-ticket" />
+      <SkeletonTotal />
       <SkeletonRows />
     </>
   );

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import {
   OpenCampaignsSection,
   QuickActions,
@@ -11,7 +12,7 @@ import { PendingPurchasesSection } from '@/components/purchases/PendingPurchases
 import { PendingDebitNotice } from '@/components/redemption/PendingDebitNotice';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { Screen } from '@/components/ui/Screen';
-import { SkeletonBlock, SkeletonRows } from '@/components/ui/Skeleton';
+import { SkeletonBlock, SkeletonRows, SkeletonTotal } from '@/components/ui/Skeleton';
 import { useHasPermission } from '@/contexts/MembershipContext';
 import { useQuery } from '@/hooks/useQuery';
 import { getData } from '@/services/api/client';
@@ -20,10 +21,18 @@ import type { Dashboard } from '@/types/api';
 /** Other members' debits arrive while the screen stays open. */
 const POLL_INTERVAL_MS = 30_000;
 
+const SKELETON_BAR_HEIGHTS = [40, 56, 32, 64, 92, 76, 68];
+
 function DashboardSkeleton(): ReactElement {
   return (
     <>
-      <SkeletonBlock className="h-[220px] rounded-ticket" />
+      <SkeletonTotal>
+        <View className="flex-row items-end gap-2.5 opacity-50">
+          {SKELETON_BAR_HEIGHTS.map((height) => (
+            <View key={height} className="flex-1 rounded-tile bg-inverse-divider" style={{ height }} />
+          ))}
+        </View>
+      </SkeletonTotal>
       <SkeletonBlock className="h-12 rounded-control" />
       <SkeletonRows rowCount={3} />
     </>
