@@ -9,7 +9,7 @@ export interface WalletPage {
   summary: WalletSummary;
 }
 
-export type WalletPages = Record<WalletFilter, WalletPage | undefined>;
+type WalletPages = Record<WalletFilter, WalletPage | undefined>;
 
 /** Recomputes the fields that depend on time, for a cached voucher that the server cannot refresh. */
 export function advanceVoucher<Item extends Voucher>(voucher: Item, now: number): Item {

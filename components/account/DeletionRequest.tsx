@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { RowGroup } from '@/components/ui/Card';
+import type { DialogContent } from '@/components/ui/Dialog';
 import { FooterNote } from '@/components/ui/FooterNote';
 import { Header } from '@/components/ui/Header';
 import { ListRow } from '@/components/ui/ListRow';
@@ -12,11 +13,10 @@ import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { SkeletonBlock, SkeletonRows } from '@/components/ui/Skeleton';
 import { SubmitStatus } from '@/components/ui/SubmitStatus';
-import { useConfirm } from '@/contexts/DialogContext';
 import { useStore } from '@/contexts/RuntimeContext';
+import { useConfirmedSubmit } from '@/hooks/useConfirmedSubmit';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useQuery } from '@/hooks/useQuery';
-import { useSubmit } from '@/hooks/useSubmit';
 import { getData } from '@/services/api/client';
 import type { DeletionPreview } from '@/types/api';
 import { BalanceAtRisk } from './BalanceAtRisk';
@@ -46,27 +46,20 @@ function RequestButton({ preview }: { preview: DeletionPreview }): ReactElement 
   const { t } = useTranslation();
   const { formatMoney, formatInstantDate } = useFormatters();
   const store = useStore();
-  const confirm = useConfirm();
   const isBlocked = preview.ownedBusinesses.length > 0;
 
-  const request = useSubmit(async ({ api }) => {
+  const values = { amount: formatMoney(preview.balanceCents), date: formatInstantDate(preview.erasureDueAt) };
+  const variant = preview.balanceCents > 0 ? 'withBalance' : 'withoutBalance';
+
+  const getDialog = (): DialogContent => ({
+    title: t('deletion.dialog.title'),
+    message: t(`deletion.dialog.${variant}.message`, values),
+    confirmLabel: t(`deletion.dialog.${variant}.confirm`, values),
+    isDestructive: true,
+  });
+  const request = useConfirmedSubmit(getDialog, async ({ api }) => {
     store.setAccount(await api.POST('/me/deletion-request').then(getData));
   });
-
-  async function confirmRequest(): Promise<void> {
-    const values = {
-      amount: formatMoney(preview.balanceCents),
-      date: formatInstantDate(preview.erasureDueAt),
-    };
-    const variant = preview.balanceCents > 0 ? 'withBalance' : 'withoutBalance';
-    const isConfirmed = await confirm({
-      title: t('deletion.dialog.title'),
-      message: t(`deletion.dialog.${variant}.message`, values),
-      confirmLabel: t(`deletion.dialog.${variant}.confirm`, values),
-      isDestructive: true,
-    });
-    if (isConfirmed) await request.submit();
-  }
 
   return (
     <>
@@ -80,7 +73,7 @@ function RequestButton({ preview }: { preview: DeletionPreview }): ReactElement 
         label={t('deletion.requestButton')}
         isDisabled={isBlocked}
         isLoading={request.isSubmitting}
-        onPress={confirmRequest}
+        onPress={request.submit}
       />
     </>
   );

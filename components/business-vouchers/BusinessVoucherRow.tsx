@@ -2,11 +2,12 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
-import { formatMaskedCode, getCustomerName } from '@/components/transactions/transactionTexts';
+import { getCustomerName } from '@/components/transactions/transactionTexts';
 import { AppText } from '@/components/ui/AppText';
 import { IconTile } from '@/components/ui/IconTile';
 import { getCategoryIcon } from '@/components/vouchers/categories';
-import { getDisplayStatus } from '@/components/vouchers/voucherTexts';
+import { getDisplayStatus } from '@/components/vouchers/voucherStatus';
+import { formatMaskedCode } from '@/components/vouchers/voucherTexts';
 import { useFormatters } from '@/hooks/useFormatters';
 import type { BusinessVoucher } from '@/types/api';
 

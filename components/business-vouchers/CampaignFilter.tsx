@@ -1,16 +1,15 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
+import { CampaignTile } from '@/components/campaigns/CampaignTile';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { RowGroup } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
-import { IconTile } from '@/components/ui/IconTile';
 import { OptionRow } from '@/components/ui/OptionRow';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { Sheet } from '@/components/ui/Sheet';
 import { SkeletonRows } from '@/components/ui/Skeleton';
-import { getCategoryIcon } from '@/components/vouchers/categories';
 import { usePagedList } from '@/hooks/usePagedList';
 import { getData } from '@/services/api/client';
 
@@ -66,7 +65,7 @@ export function CampaignFilter({ campaignId, onChange }: CampaignFilterProps): R
                   {items.map(({ id, name, category, color: campaignColor, status }) => (
                     <OptionRow
                       key={id}
-                      leading={<IconTile name={getCategoryIcon(category)} backgroundColor={campaignColor} />}
+                      leading={<CampaignTile campaign={{ category, color: campaignColor }} />}
                       title={name}
                       subtitle={status === 'closed' ? t('businessVouchers.closedCampaign') : undefined}
                       isSelected={id === campaignId}

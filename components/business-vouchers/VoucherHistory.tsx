@@ -7,7 +7,7 @@ import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { RowGroup } from '@/components/ui/Card';
 import { Section } from '@/components/ui/Section';
-import { useTransactions } from '@/hooks/business-vouchers/useTransactions';
+import { useTransactions } from '@/hooks/transactions/useTransactions';
 import { useFormatters } from '@/hooks/useFormatters';
 import { getErrorMessage } from '@/translation/getErrorMessage';
 import type { BusinessVoucherDetail } from '@/types/api';
@@ -18,7 +18,7 @@ export function VoucherHistory({ voucher }: { voucher: BusinessVoucherDetail }):
   const { formatInstant } = useFormatters();
   const [isExpanded, setIsExpanded] = useState(false);
   const [selectedId, setSelectedId] = useState<string | null>(null);
-  const fullHistory = useTransactions({ voucherId: voucher.id }, isExpanded);
+  const fullHistory = useTransactions({ voucherId: voucher.id }, { isEnabled: isExpanded });
   const loadedItems = isExpanded ? fullHistory.data?.items : undefined;
   const transactions = loadedItems ?? voucher.transactions;
   const selectedTransaction = transactions.find(({ id }) => id === selectedId);

@@ -2,14 +2,15 @@ import type { ReactElement } from 'react';
 import { Controller, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { TextField } from '@/components/ui/TextField';
-import type { BusinessFormValues } from '@/hooks/businesses/businessForm';
+import { MAX_NAME_LENGTH } from '@/constants/limits';
 import { formatTaxId } from '@/utils/taxId';
+import type { BusinessValues } from './businessValues';
 import { TimezoneField } from './TimezoneField';
 
 /** The fields of the surrounding form that Create business and Business settings share. */
 export function BusinessFields({ fixedTimezone }: { fixedTimezone?: string }): ReactElement {
   const { t } = useTranslation();
-  const { control } = useFormContext<BusinessFormValues>();
+  const { control } = useFormContext<BusinessValues>();
   return (
     <>
       <Controller
@@ -23,7 +24,7 @@ export function BusinessFields({ fixedTimezone }: { fixedTimezone?: string }): R
             hint={t('businesses.nameHint')}
             errorMessage={fieldState.error?.message}
             autoCapitalize="words"
-            maxLength={80}
+            maxLength={MAX_NAME_LENGTH}
           />
         )}
       />

@@ -6,15 +6,15 @@ import { Button } from '@/components/ui/Button';
 import { Header } from '@/components/ui/Header';
 import { FormScreen } from '@/components/ui/Screen';
 import { SubmitStatus } from '@/components/ui/SubmitStatus';
-import { convertToBusinessBody, type BusinessFormValues } from '@/hooks/businesses/businessForm';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useFormSubmit } from '@/hooks/useFormSubmit';
 import { getData } from '@/services/api/client';
 import type { Business } from '@/types/api';
 import { formatTaxId } from '@/utils/taxId';
 import { BusinessFields } from './BusinessFields';
+import { convertToBusinessBody, type BusinessValues } from './businessValues';
 
-function convertToFormValues({ name, taxId, timezone }: Business): BusinessFormValues {
+function convertToFormValues({ name, taxId, timezone }: Business): BusinessValues {
   return { name, timezone, taxId: formatTaxId(taxId ?? '') };
 }
 

@@ -15,7 +15,7 @@ import type { IssuableCampaign } from '@/types/api';
 import { summarizeCampaign } from './campaignTexts';
 import { CampaignTile } from './CampaignTile';
 
-interface CampaignFieldProps extends Partial<FieldProps> {
+interface CampaignFieldProps extends Omit<FieldProps, 'label'> {
   /** From `useIssuableCampaigns`. */
   query: Query<IssuableCampaign[]>;
   value: IssuableCampaign | undefined;
@@ -23,13 +23,7 @@ interface CampaignFieldProps extends Partial<FieldProps> {
 }
 
 /** Picks one of the campaigns that can issue today. */
-export function CampaignField({
-  query,
-  value,
-  onChange,
-  label,
-  ...fieldProps
-}: CampaignFieldProps): ReactElement {
+export function CampaignField({ query, value, onChange, ...fieldProps }: CampaignFieldProps): ReactElement {
   const { t } = useTranslation();
   const formatters = useFormatters();
   const [isOpen, setIsOpen] = useState(false);
@@ -69,7 +63,7 @@ export function CampaignField({
     <>
       <SelectField
         {...fieldProps}
-        label={label ?? t('campaigns.field.label')}
+        label={t('campaigns.field.label')}
         placeholder={t('campaigns.field.placeholder')}
         valueText={value?.name}
         onPress={() => setIsOpen(true)}

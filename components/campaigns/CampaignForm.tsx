@@ -9,6 +9,7 @@ import { MoneyField } from '@/components/ui/MoneyField';
 import { FormScreen } from '@/components/ui/Screen';
 import { SubmitStatus } from '@/components/ui/SubmitStatus';
 import { TextField } from '@/components/ui/TextField';
+import { MAX_NAME_LENGTH } from '@/constants/limits';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useSubmit, type SubmitContext } from '@/hooks/useSubmit';
 import { hasErrorCode } from '@/services/api/errors';
@@ -19,7 +20,7 @@ import { FormHeading } from './FormHeading';
 import { PeriodFields } from './PeriodFields';
 import { TemplateFields } from './template/TemplateFields';
 import { TemplateTicket } from './template/TemplateTicket';
-import { convertToTemplate, MAX_NAME_LENGTH } from './template/templateValues';
+import { convertToTemplate } from './template/templateValues';
 
 interface CampaignFormProps {
   title: string;

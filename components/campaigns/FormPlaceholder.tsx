@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { ErrorState } from '@/components/ui/ErrorState';
 import { Header } from '@/components/ui/Header';
+import { QueryPlaceholder } from '@/components/ui/QueryContent';
 import { Screen } from '@/components/ui/Screen';
-import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton';
+import { SkeletonBlock } from '@/components/ui/Skeleton';
 import { TicketSkeleton } from '@/components/vouchers/VoucherSkeletons';
 import type { Query } from '@/hooks/useQuery';
 
@@ -15,15 +15,16 @@ interface FormPlaceholderProps {
 export function FormPlaceholder({ title, query }: FormPlaceholderProps): ReactElement {
   return (
     <Screen header={<Header title={title} navigation="close" />}>
-      {query.error === undefined ? (
-        <Skeleton>
-          <TicketSkeleton />
-          <SkeletonBlock className="mt-6 h-[52px] rounded-control" />
-          <SkeletonBlock className="mt-6 h-[52px] rounded-control" />
-        </Skeleton>
-      ) : (
-        <ErrorState error={query.error} onRetry={query.refresh} />
-      )}
+      <QueryPlaceholder
+        query={query}
+        skeleton={
+          <>
+            <TicketSkeleton />
+            <SkeletonBlock className="mt-6 h-[52px] rounded-control" />
+            <SkeletonBlock className="mt-6 h-[52px] rounded-control" />
+          </>
+        }
+      />
     </Screen>
   );
 }

@@ -10,13 +10,13 @@ import type { FieldProps } from '@/components/ui/Field';
 import { OptionRow } from '@/components/ui/OptionRow';
 import { Skeleton, SkeletonRows } from '@/components/ui/Skeleton';
 import { EMAIL_INPUT_PROPS, TextField } from '@/components/ui/TextField';
+import { useCustomerLookup, type CustomerLookup } from '@/hooks/customers/useCustomerLookup';
 import { hasErrorCode } from '@/services/api/errors';
 import { getErrorMessage } from '@/translation/getErrorMessage';
 import type { CustomerMatch } from '@/types/api';
 import type { CustomerEntry } from './customerEntry';
-import { useCustomerLookup, type CustomerLookup } from './useCustomerLookup';
 
-interface CustomerFieldProps extends Partial<FieldProps> {
+interface CustomerFieldProps extends Partial<Omit<FieldProps, 'hint'>> {
   value: CustomerEntry;
   onChange(entry: CustomerEntry): void;
   onBlur?(): void;
@@ -105,7 +105,6 @@ export function CustomerField({
   onBlur,
   ref,
   label,
-  hint,
   errorMessage,
 }: CustomerFieldProps): ReactElement {
   const { t } = useTranslation();
@@ -121,7 +120,7 @@ export function CustomerField({
         ref={ref}
         label={label ?? t('issue.customer.label')}
         placeholder={t('issue.customer.placeholder')}
-        hint={hint}
+
         errorMessage={refusalMessage ?? errorMessage}
         // Autofill would offer the cashier's own address.
         autoComplete="off"

@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
 import type { CustomerMatch, CustomerSummary } from '@/types/api';
 import { isPlausibleEmail, normalizeEmail } from '@/utils/email';
+import { isPlausiblePhone } from '@/utils/phone';
 
 /** An e-mail address identifies the customer by itself. A phone needs one of its matches picked. */
 export interface CustomerEntry {
@@ -9,9 +10,6 @@ export interface CustomerEntry {
 }
 
 export const EMPTY_CUSTOMER_ENTRY: CustomerEntry = { text: '', match: null };
-
-/** An area code and eight digits. */
-const MIN_PHONE_DIGIT_COUNT = 10;
 
 /** Preselects a customer whom the business already knows, unless their data was erased. */
 export function createCustomerEntry(customer: CustomerSummary | null | undefined): CustomerEntry {
@@ -22,10 +20,6 @@ export function createCustomerEntry(customer: CustomerSummary | null | undefined
     text: '',
     match: { id: customer.id, displayName: customer.displayName, maskedEmail: customer.email },
   };
-}
-
-export function isPlausiblePhone(text: string): boolean {
-  return !/[@a-z]/i.test(text) && text.replace(/\D/g, '').length >= MIN_PHONE_DIGIT_COUNT;
 }
 
 /** The request fields that identify the customer, or null while `entry` identifies nobody. */

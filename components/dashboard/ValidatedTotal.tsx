@@ -25,7 +25,7 @@ export function ValidatedTotal({
   const { t } = useTranslation();
   const totalText = useFormatters().formatMoney(totalCents);
   const countText = t('dashboard.uses', { count: redemptionCount });
-  const hasRoom = useWindowDimensions().width >= totalText.length * WIDTH_PER_CHARACTER;
+  const hasEnoughWidth = useWindowDimensions().width >= totalText.length * WIDTH_PER_CHARACTER;
   const accessibleLabel = `${label}, ${totalText}, ${countText}`;
 
   const content = (
@@ -41,7 +41,7 @@ export function ValidatedTotal({
       </View>
       <View className="min-h-12 justify-center">
         <AppText
-          size={hasRoom ? '3xl' : '2xl'}
+          size={hasEnoughWidth ? '3xl' : '2xl'}
           weight="bold"
           color="primary"
           numberOfLines={1}

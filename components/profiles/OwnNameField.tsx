@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { TextField } from '@/components/ui/TextField';
+import { MAX_NAME_LENGTH } from '@/constants/limits';
 
 /** The `displayName` field of the surrounding form, for a user who has no name yet. */
 export function OwnNameField(): ReactElement {
@@ -19,7 +20,7 @@ export function OwnNameField(): ReactElement {
       errorMessage={fieldState.error?.message}
       autoComplete="name"
       autoCapitalize="words"
-      maxLength={80}
+      maxLength={MAX_NAME_LENGTH}
     />
   );
 }

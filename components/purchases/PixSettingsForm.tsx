@@ -5,12 +5,14 @@ import { Keyboard, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
+import type { DialogContent } from '@/components/ui/Dialog';
 import { Header } from '@/components/ui/Header';
 import { IconTile } from '@/components/ui/IconTile';
 import { FormScreen } from '@/components/ui/Screen';
 import { SubmitStatus } from '@/components/ui/SubmitStatus';
 import { TextField } from '@/components/ui/TextField';
-import { useConfirm } from '@/contexts/DialogContext';
+import { MAX_NAME_LENGTH } from '@/constants/limits';
+import { useConfirmedSubmit } from '@/hooks/useConfirmedSubmit';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useSubmit } from '@/hooks/useSubmit';
 import { getData } from '@/services/api/client';
@@ -51,7 +53,6 @@ interface PixSettingsFormProps {
 
 export function PixSettingsForm({ settings, onSaved }: PixSettingsFormProps): ReactElement {
   const { t } = useTranslation();
-  const confirm = useConfirm();
   const [isSaved, setIsSaved] = useState(false);
   const { control, handleSubmit, reset, setError, setFocus, formState } = useForm({
     values: convertToFormValues(settings),
@@ -77,18 +78,16 @@ export function PixSettingsForm({ settings, onSaved }: PixSettingsFormProps): Re
       },
     },
   );
-  const removal = useSubmit(({ api }) => api.DELETE('/business/pix').then(getData).then(applySettings));
+  const getRemovalDialog = (): DialogContent => ({
+    title: t('purchases.pix.removeTitle'),
+    message: t('purchases.pix.removeMessage'),
+    confirmLabel: t('purchases.pix.remove'),
+    isDestructive: true,
+  });
+  const removal = useConfirmedSubmit(getRemovalDialog, ({ api }) =>
+    api.DELETE('/business/pix').then(getData).then(applySettings),
+  );
   const saveSettings = handleSubmit(saving.submit);
-
-  async function requestRemoval(): Promise<void> {
-    const isConfirmed = await confirm({
-      title: t('purchases.pix.removeTitle'),
-      message: t('purchases.pix.removeMessage'),
-      confirmLabel: t('purchases.pix.remove'),
-      isDestructive: true,
-    });
-    if (isConfirmed) await removal.submit();
-  }
 
   const rules = { validate: (text: string) => text.trim() !== '' || t('common.required') };
   const savingError = hasErrorCode(saving.error, 'invalid_request') ? undefined : saving.errorMessage;
@@ -138,7 +137,7 @@ export function PixSettingsForm({ settings, onSaved }: PixSettingsFormProps): Re
             errorMessage={fieldState.error?.message}
             autoCapitalize="words"
             textContentType="addressCity"
-            maxLength={80}
+            maxLength={MAX_NAME_LENGTH}
             enterKeyHint="done"
             onSubmitEditing={() => saveSettings()}
           />
@@ -150,7 +149,7 @@ export function PixSettingsForm({ settings, onSaved }: PixSettingsFormProps): Re
           variant="danger"
           label={t('purchases.pix.remove')}
           isLoading={removal.isSubmitting}
-          onPress={requestRemoval}
+          onPress={removal.submit}
         />
       )}
     </FormScreen>

@@ -18,9 +18,10 @@ import { useSubmit } from '@/hooks/useSubmit';
 import { getData } from '@/services/api/client';
 import type { Purchase, PurchaseStatus } from '@/types/api';
 import { PixKeyPrompt } from './PixKeyPrompt';
-import { PurchaseReceipt, PurchaseVoucherCard } from './PurchaseReceipt';
+import { PurchaseReceipt } from './PurchaseReceipt';
 import { PurchaseSummary } from './PurchaseSummary';
 import { hasAmountMismatch } from './purchaseTexts';
+import { PurchaseVoucherCard } from './PurchaseVoucherCard';
 
 const OWNER_DECISIONS: Record<Purchase['method'], Partial<Record<PurchaseStatus, Decision[]>>> = {
   manual: { pending: ['confirm', 'fail'], failed: ['confirm'], confirmed: ['refund'] },

@@ -2,8 +2,8 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { RowGroup } from '@/components/ui/Card';
+import { ClearButton } from '@/components/ui/ClearButton';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { IconButton } from '@/components/ui/IconButton';
 import { OptionRow } from '@/components/ui/OptionRow';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { SelectField } from '@/components/ui/SelectField';
@@ -11,7 +11,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { SkeletonRows } from '@/components/ui/Skeleton';
 import { useHasPermission } from '@/contexts/MembershipContext';
 import { useCachePurchase, usePurchase } from '@/hooks/purchases/usePurchase';
-import { usePurchaseList } from '@/hooks/purchases/usePurchaseList';
+import { usePurchases } from '@/hooks/purchases/usePurchases';
 import { useFormatters } from '@/hooks/useFormatters';
 import type { Purchase } from '@/types/api';
 import { describePayment, getPaymentKind, getPurchaseBadge, PAYMENT_ICONS } from './purchaseTexts';
@@ -33,7 +33,7 @@ export function PurchaseLinkField({
   const canListPurchases = useHasPermission('purchases');
   const cachePurchase = useCachePurchase();
   const [isOpen, setIsOpen] = useState(false);
-  const linkableList = usePurchaseList({ voucher: 'linkable' }, isOpen);
+  const linkableList = usePurchases({ voucher: 'linkable' }, { isEnabled: isOpen });
   const linkedPurchase = usePurchase(canListPurchases ? purchaseId : null).data;
   if (!canListPurchases) return null;
 
@@ -72,17 +72,7 @@ export function PurchaseLinkField({
         }
         placeholder={t(isLinked ? 'common.loading' : 'purchases.linkField.none')}
         onPress={() => setIsOpen(true)}
-        trailing={
-          isLinked && (
-            <IconButton
-              name="close-circle"
-              size={20}
-              color="textMuted"
-              label={`${t('common.clear')}: ${label}`}
-              onPress={() => onChange(null)}
-            />
-          )
-        }
+        trailing={isLinked && <ClearButton fieldLabel={label} onPress={() => onChange(null)} />}
       />
       {isOpen && (
         <Sheet title={t('purchases.linkField.title')} onClose={() => setIsOpen(false)}>

@@ -1,7 +1,8 @@
 import type { TFunction } from 'i18next';
+import { getCustomerName } from '@/components/transactions/transactionTexts';
 import type { IconName } from '@/components/ui/Icon';
 import type { Tone } from '@/components/ui/tones';
-import type { CustomerSummary, Purchase, PurchaseStatus, TenderType } from '@/types/api';
+import type { Purchase, PurchaseStatus, TenderType } from '@/types/api';
 
 type PaymentKind = TenderType | 'link';
 
@@ -21,10 +22,6 @@ const STATUS_TONES: Record<PurchaseStatus, Tone> = {
 
 export function getPaymentKind({ tenderType }: Purchase): PaymentKind {
   return tenderType ?? 'link';
-}
-
-export function getCustomerName(t: TFunction, { displayName }: CustomerSummary): string {
-  return displayName ?? t('common.erasedUser');
 }
 
 /** True while an approval of another amount is neither corrected nor refunded. */

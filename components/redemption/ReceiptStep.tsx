@@ -1,10 +1,11 @@
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ReversalSheet } from '@/components/transactions/ReversalSheet';
-import { formatMaskedCode, getCustomerName } from '@/components/transactions/transactionTexts';
+import { getCustomerName } from '@/components/transactions/transactionTexts';
 import { Button } from '@/components/ui/Button';
 import { ResultSummary } from '@/components/ui/ResultSummary';
 import { Screen } from '@/components/ui/Screen';
+import { formatMaskedCode } from '@/components/vouchers/voucherTexts';
 import type { StepProps } from '@/hooks/redemption/steps';
 import { usePendingDebit } from '@/hooks/redemption/usePendingDebit';
 import { useFormatters } from '@/hooks/useFormatters';

@@ -12,7 +12,7 @@ const MIN_HEIGHT_FOR_TICKETS = 740;
 /** The brand block above the sign-in form. It reaches the screen's edges. */
 export function SignInHero(): ReactElement {
   const { t } = useTranslation();
-  const hasRoom = useWindowDimensions().height >= MIN_HEIGHT_FOR_TICKETS;
+  const hasEnoughHeight = useWindowDimensions().height >= MIN_HEIGHT_FOR_TICKETS;
   const notchColor = THEMES.light.primary;
   return (
     <View className="-mx-5 -mt-1 mb-2 overflow-hidden rounded-b-[32px] bg-primary px-5 pb-6 pt-4">
@@ -22,7 +22,7 @@ export function SignInHero(): ReactElement {
           Valinho
         </AppText>
       </View>
-      {hasRoom && (
+      {hasEnoughHeight && (
         <View aria-hidden className="mt-6 h-[276px] w-full max-w-[380px] self-center">
           <View className="absolute left-12 right-0 top-4 rotate-[7deg]">
             <Ticket

@@ -6,7 +6,7 @@ import { FilterChips } from '@/components/ui/FilterChips';
 import { PagedList } from '@/components/ui/PagedList';
 import { Section } from '@/components/ui/Section';
 import { useHasPermission } from '@/contexts/MembershipContext';
-import { useTransactions, type TransactionFilter } from '@/hooks/business-vouchers/useTransactions';
+import { useTransactions, type TransactionFilter } from '@/hooks/transactions/useTransactions';
 import { useFormatters } from '@/hooks/useFormatters';
 import type { Query } from '@/hooks/useQuery';
 import type { BusinessTransaction, DaySummary, MemberSummary } from '@/types/api';
@@ -32,10 +32,12 @@ export function DayTransactionList({ summary, summaryQuery }: DayTransactionList
   const [member, setMember] = useState<MemberSummary>();
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const { localDate } = summary;
-  const list = useTransactions(
-    { from: localDate, to: localDate, type, actorUserId: member?.actorUserId ?? undefined },
-    true,
-  );
+  const list = useTransactions({
+    from: localDate,
+    to: localDate,
+    type,
+    actorUserId: member?.actorUserId ?? undefined,
+  });
   const selectedTransaction = list.data?.items.find(({ id }) => id === selectedId);
   const hasFilters = isOwner && summary.members.length > 0;
 

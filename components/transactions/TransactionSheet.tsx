@@ -6,12 +6,13 @@ import { RowGroup } from '@/components/ui/Card';
 import { DetailRow } from '@/components/ui/DetailRow';
 import { FooterNote } from '@/components/ui/FooterNote';
 import { Sheet } from '@/components/ui/Sheet';
+import { formatMaskedCode } from '@/components/vouchers/voucherTexts';
 import { useServices } from '@/contexts/RuntimeContext';
 import { useFormatters } from '@/hooks/useFormatters';
 import type { BusinessTransaction } from '@/types/api';
 import { ReversalForm } from './ReversalSheet';
 import { getTransactionKind } from './TransactionRow';
-import { formatMaskedCode, getActorName, getBusinessKindLabel, getCustomerName } from './transactionTexts';
+import { getActorName, getBusinessKindLabel, getCustomerName } from './transactionTexts';
 
 interface TransactionSheetProps {
   transaction: BusinessTransaction;

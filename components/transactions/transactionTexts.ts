@@ -1,5 +1,5 @@
 import type { TFunction } from 'i18next';
-import type { BusinessTransaction, BusinessVoucher, CustomerSummary } from '@/types/api';
+import type { BusinessTransaction, CustomerSummary } from '@/types/api';
 import { getTransactionKind } from './TransactionRow';
 
 export function getCustomerName(t: TFunction, customer: CustomerSummary): string {
@@ -17,8 +17,4 @@ export function getActorName(
 export function getBusinessKindLabel(t: TFunction, transaction: BusinessTransaction): string {
   const kind = getTransactionKind(transaction);
   return kind === 'issue' ? t('transactions.issued') : t(`transactions.kinds.${kind}`);
-}
-
-export function formatMaskedCode({ codeLastFour }: Pick<BusinessVoucher, 'codeLastFour'>): string {
-  return `••••${codeLastFour}`;
 }

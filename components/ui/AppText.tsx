@@ -3,7 +3,7 @@ import { Text, type TextProps } from 'react-native';
 import { FONT_FAMILIES, FONT_SIZES, type ColorToken } from '@/constants/tokens';
 import { useColors } from '@/hooks/useColors';
 
-export interface AppTextProps extends TextProps {
+interface AppTextProps extends TextProps {
   size?: keyof typeof FONT_SIZES;
   weight?: keyof typeof FONT_FAMILIES;
   color?: ColorToken;

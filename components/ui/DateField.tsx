@@ -1,11 +1,10 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 import { useServices } from '@/contexts/RuntimeContext';
 import { useFormatters } from '@/hooks/useFormatters';
 import { convertToLocalDate } from '@/utils/dates';
+import { ClearButton } from './ClearButton';
 import type { FieldProps } from './Field';
-import { IconButton } from './IconButton';
 import { SelectField } from './SelectField';
 
 interface DateFieldProps extends FieldProps {
@@ -26,7 +25,6 @@ export function DateField({
   minimumDate,
   ...fieldProps
 }: DateFieldProps): ReactElement {
-  const { t } = useTranslation();
   const { DatePicker } = useServices();
   const { formatDate, locale } = useFormatters();
   const [isOpen, setIsOpen] = useState(false);
@@ -43,16 +41,7 @@ export function DateField({
           setIsOpen(!isOpen);
         }}
         trailing={
-          onClear &&
-          value !== null && (
-            <IconButton
-              name="close-circle"
-              size={20}
-              color="textMuted"
-              label={`${t('common.clear')}: ${fieldProps.label}`}
-              onPress={onClear}
-            />
-          )
+          onClear && value !== null && <ClearButton fieldLabel={fieldProps.label} onPress={onClear} />
         }
       />
       {isOpen && (

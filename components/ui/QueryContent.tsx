@@ -4,18 +4,19 @@ import { ErrorState } from './ErrorState';
 import { Skeleton } from './Skeleton';
 import { StaleDataBanner } from './StaleDataBanner';
 
-interface QueryContentProps<Data> {
-  query: Pick<Query<Data>, 'data' | 'error' | 'updatedAt' | 'refresh'>;
+interface QueryPlaceholderProps {
+  query: Pick<Query<unknown>, 'error' | 'refresh'>;
   /** `SkeletonBlock`s in the shape of the content. */
   skeleton: ReactNode;
+}
+
+interface QueryContentProps<Data> extends QueryPlaceholderProps {
+  query: Pick<Query<Data>, 'data' | 'error' | 'updatedAt' | 'refresh'>;
   children(data: Data): ReactNode;
 }
 
 /** The loading, error and offline states of a query that has no data yet. */
-export function QueryPlaceholder({
-  query,
-  skeleton,
-}: Omit<QueryContentProps<unknown>, 'children'>): ReactElement {
+export function QueryPlaceholder({ query, skeleton }: QueryPlaceholderProps): ReactElement {
   return query.error === undefined ? (
     <Skeleton>{skeleton}</Skeleton>
   ) : (

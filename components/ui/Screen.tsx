@@ -83,16 +83,11 @@ export function Screen({
 }
 
 /** A scrolling screen that keeps the focused field and the footer above the keyboard. */
-export function FormScreen({
-  header,
-  footer,
-  backgroundColor,
-  children,
-}: PropsWithChildren<ScreenProps & { backgroundColor?: string }>): ReactElement {
+export function FormScreen({ header, footer, children }: PropsWithChildren<ScreenProps>): ReactElement {
   const bottomInset = useBottomInset();
   const [footerHeight, setFooterHeight] = useState(0);
   return (
-    <ListScreen header={header} backgroundColor={backgroundColor}>
+    <ListScreen header={header}>
       <KeyboardAwareScrollView
         tabIndex={0}
         // Leaves room for the field's error line.

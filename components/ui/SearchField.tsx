@@ -1,10 +1,9 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 import { FONT_FAMILIES, FONT_SIZES } from '@/constants/tokens';
 import { useColors } from '@/hooks/useColors';
+import { ClearButton } from './ClearButton';
 import { Icon } from './Icon';
-import { IconButton } from './IconButton';
 
 interface SearchFieldProps {
   label: string;
@@ -14,7 +13,6 @@ interface SearchFieldProps {
 }
 
 export function SearchField({ label, placeholder, value, onChange }: SearchFieldProps): ReactElement {
-  const { t } = useTranslation();
   const colors = useColors();
   const [isFocused, setIsFocused] = useState(false);
   return (
@@ -48,15 +46,7 @@ export function SearchField({ label, placeholder, value, onChange }: SearchField
           outlineStyle: 'solid',
         }}
       />
-      {value !== '' && (
-        <IconButton
-          name="close-circle"
-          size={20}
-          color="textMuted"
-          label={`${t('common.clear')}: ${label}`}
-          onPress={() => onChange('')}
-        />
-      )}
+      {value !== '' && <ClearButton fieldLabel={label} onPress={() => onChange('')} />}
     </View>
   );
 }

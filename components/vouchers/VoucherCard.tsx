@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { useFormatters } from '@/hooks/useFormatters';
 import type { Voucher } from '@/types/api';
 import { Ticket } from './Ticket';
-import { describeExpiry, getDisplayStatus } from './voucherTexts';
+import { getDisplayStatus } from './voucherStatus';
+import { describeExpiry } from './voucherTexts';
 
 export function VoucherCard({ voucher, onPress }: { voucher: Voucher; onPress?(): void }): ReactElement {
   const { t } = useTranslation();

@@ -7,18 +7,17 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import { useFormatters } from '@/hooks/useFormatters';
 import type { Rules } from '@/types/api';
+import { WEEKDAYS } from '@/utils/dates';
 
-export const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];
-/** On a narrower screen the seven circles do not fit beside their label. */
 const MIN_WIDTH_FOR_CIRCLES = 375;
 
 function WeekdaysRow({ weekdays }: Pick<Rules, 'weekdays'>): ReactElement {
   const { t } = useTranslation();
   const { formatWeekday, formatWeekdays } = useFormatters();
-  const hasRoom = useWindowDimensions().width >= MIN_WIDTH_FOR_CIRCLES;
+  const hasEnoughWidth = useWindowDimensions().width >= MIN_WIDTH_FOR_CIRCLES;
   const rowProps = { icon: 'calendar-outline', title: t('vouchers.rules.weekdays') } as const;
   if (weekdays === null) return <ListRow {...rowProps} value={t('vouchers.rules.everyDay')} />;
-  if (!hasRoom) return <ListRow {...rowProps} value={formatWeekdays(weekdays)} />;
+  if (!hasEnoughWidth) return <ListRow {...rowProps} value={formatWeekdays(weekdays)} />;
 
   const circles = WEEKDAYS.map((weekday) => {
     const isAllowed = weekdays.includes(weekday);

@@ -1,5 +1,5 @@
 import type { TFunction } from 'i18next';
-import type { Rules, Voucher } from '@/types/api';
+import type { BusinessVoucher, Rules, Voucher } from '@/types/api';
 import type { Formatters } from '@/utils/formatters';
 
 const RELATIVE_EXPIRY_DAYS = 7;
@@ -20,11 +20,6 @@ export function describeExpiry(
     : t('vouchers.expiry.inDays', { count: daysUntilExpiry });
 }
 
-/** The status, with an active voucher whose presentation is off as `restricted`. */
-export function getDisplayStatus({ status, presentationAllowed }: Voucher): Voucher['status'] | 'restricted' {
-  return status === 'active' && !presentationAllowed ? 'restricted' : status;
-}
-
 /** One short phrase per rule that limits a debit. */
 export function summarizeRules(
   t: TFunction,
@@ -39,4 +34,8 @@ export function summarizeRules(
     rules.weekdays !== null && formatWeekdays(rules.weekdays),
     rules.singleUse && t('vouchers.rules.singleUse'),
   ].filter((phrase) => phrase !== false);
+}
+
+export function formatMaskedCode({ codeLastFour }: Pick<BusinessVoucher, 'codeLastFour'>): string {
+  return `••••${codeLastFour}`;
 }

@@ -2,7 +2,7 @@ import { createUser, createVoucherScenario, signIn, signInAsMember } from '../su
 import { fillField, findText, openApp, press } from '../support/app';
 import { LARGE_AMOUNT_CENTS, LONG_NAME, test } from '../support/capture';
 
-function startWith(text) {
+function createPrefixPattern(text) {
   return new RegExp(`^${text}`);
 }
 
@@ -11,12 +11,12 @@ test('account of a customer', async ({ page, context, t, capture }) => {
   await findText(page, 'Marina Souza').waitFor();
   await capture('account-customer');
 
-  await press(page, startWith(t('account.language')));
+  await press(page, createPrefixPattern(t('account.language')));
   await capture('account-language');
   await press(page, t('common.close'));
 
   await context.setOffline(true);
-  await press(page, startWith(t('account.export')));
+  await press(page, createPrefixPattern(t('account.export')));
   await page.getByText(/^Valinho \d/).scrollIntoViewIfNeeded();
   await capture('account-offline');
 
@@ -29,7 +29,7 @@ test('details with a long name', async ({ page, t, capture }) => {
   await findText(page, LONG_NAME).waitFor();
   await capture('account-long');
 
-  await press(page, startWith(LONG_NAME));
+  await press(page, createPrefixPattern(LONG_NAME));
   await capture('account-details');
 
   await fillField(page, t('account.details.phone'), '(31) 8888-0000');

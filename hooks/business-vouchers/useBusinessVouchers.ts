@@ -6,7 +6,7 @@ import { usePagedList, type Page, type PagedQuery } from '../usePagedList';
 
 const KEY_PREFIX = 'business-vouchers:';
 
-export interface VoucherFilter {
+interface VoucherFilter {
   query?: string;
   campaignId?: string;
   status?: VoucherStatus;

@@ -1,11 +1,11 @@
 import { useState } from 'react';
+import { convertToBusinessBody, type BusinessValues } from '@/components/businesses/businessValues';
 import { useStore } from '@/contexts/RuntimeContext';
 import { useAccount } from '@/hooks/useAccount';
 import { getData, type ApiClient } from '@/services/api/client';
 import type { Account } from '@/types/api';
-import { convertToBusinessBody, type BusinessFormValues } from './businessForm';
 
-export interface NewBusinessValues extends BusinessFormValues {
+export interface NewBusinessValues extends BusinessValues {
   /** Empty when the user has a name already. */
   displayName: string;
 }

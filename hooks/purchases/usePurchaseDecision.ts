@@ -1,15 +1,15 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useConfirm } from '@/contexts/DialogContext';
+import type { DialogContent } from '@/components/ui/Dialog';
+import { useConfirmedSubmit } from '@/hooks/useConfirmedSubmit';
 import { getData } from '@/services/api/client';
 import type { Purchase } from '@/types/api';
 import { useFormatters } from '../useFormatters';
-import { useSubmit } from '../useSubmit';
 import { useCachePurchase } from './usePurchase';
 
 export type Decision = 'confirm' | 'fail' | 'refund';
 
-export interface PurchaseDecision {
+interface PurchaseDecision {
   /** Asks the owner first, and says what happens to the voucher. */
   requestDecision(decision: Decision): Promise<void>;
   submittingDecision: Decision | undefined;
@@ -19,17 +19,10 @@ export interface PurchaseDecision {
 export function usePurchaseDecision(purchase: Purchase): PurchaseDecision {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
-  const confirm = useConfirm();
   const cachePurchase = useCachePurchase();
   const [lastDecision, setLastDecision] = useState<Decision>();
 
-  const { submit, isSubmitting, errorMessage } = useSubmit(async ({ api }, decision: Decision) => {
-    setLastDecision(decision);
-    const params = { path: { id: purchase.id } };
-    cachePurchase(await api.POST(`/purchases/{id}/${decision}`, { params }).then(getData));
-  });
-
-  async function requestDecision(decision: Decision): Promise<void> {
+  function getDialog(decision: Decision): DialogContent {
     const isDestructive = decision !== 'confirm';
     const isCancellable = purchase.voucherStatus === 'active' || purchase.voucherStatus === 'used';
     const sentences = [
@@ -38,16 +31,25 @@ export function usePurchaseDecision(purchase: Purchase): PurchaseDecision {
       purchase.spentCents > 0 &&
         t('purchases.decisions.alreadySpent', { amount: formatMoney(purchase.spentCents) }),
     ];
-    const isConfirmed = await confirm({
+    return {
       title: t(`purchases.decisions.${decision}.title`),
       message: sentences.filter(Boolean).join(' '),
       confirmLabel: t(`purchases.decisions.${decision}.confirmLabel`, {
         amount: formatMoney(purchase.amountCents),
       }),
       isDestructive,
-    });
-    if (isConfirmed) await submit(decision);
+    };
   }
 
-  return { requestDecision, submittingDecision: isSubmitting ? lastDecision : undefined, errorMessage };
+  const { submit, isSubmitting, errorMessage } = useConfirmedSubmit(getDialog, async ({ api }, decision) => {
+    setLastDecision(decision);
+    const params = { path: { id: purchase.id } };
+    cachePurchase(await api.POST(`/purchases/{id}/${decision}`, { params }).then(getData));
+  });
+
+  return {
+    requestDecision: submit,
+    submittingDecision: isSubmitting ? lastDecision : undefined,
+    errorMessage,
+  };
 }

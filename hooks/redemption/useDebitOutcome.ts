@@ -8,7 +8,7 @@ const POLL_INTERVAL_MS = 2000;
 /** Until then the server may still be working on the debit, so a 404 proves nothing. */
 const SETTLE_TIME_MS = REQUEST_TIMEOUT_MS + 5000;
 
-export type DebitOutcome = { status: 'unknown' | 'notDebited' } | { status: 'debited'; receipt: Receipt };
+type DebitOutcome = { status: 'unknown' | 'notDebited' } | { status: 'debited'; receipt: Receipt };
 
 /** Looks the debit's idempotency key up until the screen closes. It never sends the debit. */
 export function useDebitOutcome({ idempotencyKey, sentAt }: PendingDebit): {

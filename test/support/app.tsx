@@ -15,7 +15,7 @@ import { CUSTOMER_PROFILE_ID } from '@/store/session';
 import { createTestDevice } from './services';
 
 /** Wednesday, 12:00 in São Paulo. */
-export const START_TIME = new Date('2027-03-10T15:00:00.000Z');
+const START_TIME = new Date('2027-03-10T15:00:00.000Z');
 
 const appStateListeners = new Set();
 

@@ -1,4 +1,4 @@
-import { LOOKUP_DEBOUNCE_MS } from '@/components/customers/useCustomerLookup';
+import { LOOKUP_DEBOUNCE_MS } from '@/hooks/customers/useCustomerLookup';
 import { advanceTime, createScenario, press, typeText } from './app';
 
 export const PHONE = '+5531988880000';

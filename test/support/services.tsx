@@ -91,11 +91,11 @@ export function createTestDevice(state) {
     const route = `${request.method} ${new URL(request.url).pathname}`;
     device.requests.push(route);
     const forward = () => fakeApi.fetch(request.clone());
-    const abortion = new Promise((_, reject) =>
+    const abortPromise = new Promise((_, reject) =>
       signal.addEventListener('abort', () => reject(new Error('Aborted'))),
     );
     return Promise.race([
-      abortion,
+      abortPromise,
       interceptors.has(route) ? interceptors.get(route)(request, forward) : forward(),
     ]);
   }

@@ -1,7 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ClosingSection, TransferSection, type OwnershipResult } from '@/components/account/OwnershipChoices';
+import { ClosingSection } from '@/components/account/ClosingSection';
+import type { OwnershipResult } from '@/components/account/ownership';
+import { TransferSection } from '@/components/account/TransferSection';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';

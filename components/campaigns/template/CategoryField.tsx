@@ -8,7 +8,8 @@ import { SelectField } from '@/components/ui/SelectField';
 import { Sheet } from '@/components/ui/Sheet';
 import { TextField } from '@/components/ui/TextField';
 import { getCategoryIcon, getCategoryLabel, PRESET_CATEGORIES } from '@/components/vouchers/categories';
-import { MAX_NAME_LENGTH, type TemplateValues } from './templateValues';
+import { MAX_NAME_LENGTH } from '@/constants/limits';
+import type { TemplateValues } from './templateValues';
 
 const OPTIONS = [...PRESET_CATEGORIES, 'custom'] as const;
 

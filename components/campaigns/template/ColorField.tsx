@@ -31,7 +31,7 @@ export function ColorField(): ReactElement {
   function renderSwatch(name: (typeof COLOR_NAMES)[number]): ReactElement {
     const color = VOUCHER_COLORS[name];
     const isSelected = color === selectedColor;
-    const isFaint = getContrastRatio(color, colors.background) < MIN_SWATCH_CONTRAST;
+    const hasLowContrast = getContrastRatio(color, colors.background) < MIN_SWATCH_CONTRAST;
     return (
       <Pressable
         key={name}
@@ -40,7 +40,7 @@ export function ColorField(): ReactElement {
         aria-checked={isSelected}
         onPress={() => field.onChange(color)}
         className="size-11 items-center justify-center rounded-full border active:opacity-70"
-        style={{ backgroundColor: color, borderColor: isFaint ? colors.inputBorder : color }}
+        style={{ backgroundColor: color, borderColor: hasLowContrast ? colors.inputBorder : color }}
       >
         {isSelected && <Icon name="checkmark" size={22} customColor={getTextColorOn(color)} />}
       </Pressable>

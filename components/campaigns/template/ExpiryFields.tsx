@@ -5,7 +5,8 @@ import { DateField } from '@/components/ui/DateField';
 import { Field } from '@/components/ui/Field';
 import { FilterChips } from '@/components/ui/FilterChips';
 import { TextField } from '@/components/ui/TextField';
-import { MAX_VALIDITY_DAYS, parseValidityDays, type TemplateValues } from './templateValues';
+import { MAX_VALIDITY_DAYS } from '@/constants/limits';
+import { parseValidityDays, type TemplateValues } from './templateValues';
 
 const EXPIRY_TYPES = ['never', 'days', 'date'] as const;
 

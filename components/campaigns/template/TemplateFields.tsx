@@ -5,11 +5,12 @@ import { RowGroup } from '@/components/ui/Card';
 import { MoneyField } from '@/components/ui/MoneyField';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { TextField } from '@/components/ui/TextField';
+import { MAX_TERMS_LENGTH } from '@/constants/limits';
 import { FormHeading } from '../FormHeading';
 import { CategoryField } from './CategoryField';
 import { ColorField } from './ColorField';
 import { ExpiryFields } from './ExpiryFields';
-import { MAX_TERMS_LENGTH, type TemplateValues } from './templateValues';
+import type { TemplateValues } from './templateValues';
 import { WeekdaysField } from './WeekdaysField';
 
 /** The fields of `TemplateValues`, for a form inside a `FormProvider`. */

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Field } from '@/components/ui/Field';
-import { WEEKDAYS } from '@/components/vouchers/VoucherRules';
 import { useFormatters } from '@/hooks/useFormatters';
+import { WEEKDAYS } from '@/utils/dates';
 import type { TemplateValues } from './templateValues';
 
 export function WeekdaysField(): ReactElement {

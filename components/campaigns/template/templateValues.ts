@@ -1,7 +1,8 @@
 import { isPresetCategory, type PresetCategory } from '@/components/vouchers/categories';
-import { WEEKDAYS } from '@/components/vouchers/VoucherRules';
+import { MAX_VALIDITY_DAYS } from '@/constants/limits';
 import { VOUCHER_COLORS } from '@/constants/tokens';
 import type { Campaign, Rules } from '@/types/api';
+import { WEEKDAYS } from '@/utils/dates';
 import { parseHexColor } from '@/utils/hexColor';
 
 /** The settings that a campaign gives its vouchers, and that one issue can override. */
@@ -24,9 +25,6 @@ export interface TemplateValues extends Omit<Template['rules'], 'weekdays'> {
   validityDaysText: string;
 }
 
-export const MAX_NAME_LENGTH = 80;
-export const MAX_TERMS_LENGTH = 4000;
-export const MAX_VALIDITY_DAYS = 3650;
 const SUGGESTED_VALIDITY_DAYS = 90;
 
 export const DEFAULT_TEMPLATE: Template = {

@@ -8,7 +8,7 @@ import {
   type CampaignValues,
 } from '@/components/campaigns/campaignValues';
 import { FormPlaceholder } from '@/components/campaigns/FormPlaceholder';
-import { MAX_NAME_LENGTH } from '@/components/campaigns/template/templateValues';
+import { MAX_NAME_LENGTH } from '@/constants/limits';
 import { useCampaign } from '@/hooks/campaigns/useCampaigns';
 import { getData } from '@/services/api/client';
 import { navigateBack } from '@/utils/navigation';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { BusinessSettingsForm } from '@/components/businesses/BusinessSettingsForm';
 import { Header } from '@/components/ui/Header';
-import { QueryContent } from '@/components/ui/QueryContent';
+import { QueryPlaceholder } from '@/components/ui/QueryContent';
 import { Screen } from '@/components/ui/Screen';
 import { SkeletonBlock } from '@/components/ui/Skeleton';
 import { useQuery } from '@/hooks/useQuery';
@@ -22,9 +22,7 @@ export default function BusinessSettingsScreen(): ReactElement {
   ));
   return (
     <Screen header={<Header title={t('businesses.settings.title')} />}>
-      <QueryContent query={business} skeleton={skeleton}>
-        {() => null}
-      </QueryContent>
+      <QueryPlaceholder query={business} skeleton={skeleton} />
     </Screen>
   );
 }

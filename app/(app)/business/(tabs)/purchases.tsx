@@ -8,7 +8,7 @@ import { TabHeader } from '@/components/ui/Header';
 import { IconButton } from '@/components/ui/IconButton';
 import { PagedList } from '@/components/ui/PagedList';
 import { ListScreen } from '@/components/ui/Screen';
-import { usePurchaseList } from '@/hooks/purchases/usePurchaseList';
+import { usePurchases } from '@/hooks/purchases/usePurchases';
 
 const FILTERS = [
   { value: 'all', labelKey: 'purchases.all', query: {} },
@@ -32,7 +32,7 @@ export default function PurchasesScreen(): ReactElement {
   const { t } = useTranslation();
   const params = useLocalSearchParams<{ filter?: string }>();
   const filter = FILTERS.find(({ value }) => value === params.filter) ?? FILTERS[0];
-  const purchases = usePurchaseList(filter.query);
+  const purchases = usePurchases(filter.query);
 
   return (
     <ListScreen

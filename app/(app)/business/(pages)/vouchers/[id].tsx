@@ -1,7 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CancelVoucherButton, VoucherControls } from '@/components/business-vouchers/VoucherControls';
+import { CancelVoucherButton } from '@/components/business-vouchers/CancelVoucherButton';
+import { VoucherControls } from '@/components/business-vouchers/VoucherControls';
 import { VoucherHistory } from '@/components/business-vouchers/VoucherHistory';
 import { getCustomerName } from '@/components/transactions/transactionTexts';
 import { Banner } from '@/components/ui/Banner';

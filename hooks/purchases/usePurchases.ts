@@ -1,16 +1,13 @@
 import { getData } from '@/services/api/client';
 import type { Purchase, PurchaseStatus } from '@/types/api';
-import { usePagedList, type PagedQuery } from '../usePagedList';
+import { usePagedList, type Page, type PagedQuery } from '@/hooks/usePagedList';
 
-export interface PurchaseFilter {
+interface PurchaseFilter {
   status?: PurchaseStatus;
   voucher?: 'pending' | 'linkable';
 }
 
-export function usePurchaseList(
-  filter: PurchaseFilter,
-  isEnabled = true,
-): PagedQuery<{ items: Purchase[]; nextCursor: string | null }> {
+export function usePurchases(filter: PurchaseFilter, { isEnabled = true } = {}): PagedQuery<Page<Purchase>> {
   return usePagedList({
     key: `purchases:${filter.status}:${filter.voucher}`,
     isEnabled,

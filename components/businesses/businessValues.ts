@@ -1,6 +1,6 @@
 import type { Business } from '@/types/api';
 
-export interface BusinessFormValues {
+export interface BusinessValues {
   name: string;
   /** Empty for none. */
   taxId: string;
@@ -11,6 +11,6 @@ export function convertToBusinessBody({
   name,
   taxId,
   timezone,
-}: BusinessFormValues): Pick<Business, keyof BusinessFormValues> {
+}: BusinessValues): Pick<Business, keyof BusinessValues> {
   return { name, timezone, taxId: taxId.trim() || null };
 }

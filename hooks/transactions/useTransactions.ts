@@ -1,6 +1,6 @@
 import { getData } from '@/services/api/client';
 import type { BusinessTransaction } from '@/types/api';
-import { usePagedList, type Page, type PagedQuery } from '../usePagedList';
+import { usePagedList, type Page, type PagedQuery } from '@/hooks/usePagedList';
 
 export interface TransactionFilter {
   from?: string;
@@ -12,7 +12,7 @@ export interface TransactionFilter {
 
 export function useTransactions(
   filter: TransactionFilter,
-  isEnabled: boolean,
+  { isEnabled = true } = {},
 ): PagedQuery<Page<BusinessTransaction>> {
   return usePagedList({
     key: `transactions:${JSON.stringify(filter)}`,

@@ -1,9 +1,9 @@
-import { useEffect, useState } from 'react';
+import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { useQuery } from '@/hooks/useQuery';
 import { getData } from '@/services/api/client';
 import type { CustomerMatch } from '@/types/api';
 import { isPlausibleEmail, normalizeEmail } from '@/utils/email';
-import { isPlausiblePhone } from './customerEntry';
+import { isPlausiblePhone } from '@/utils/phone';
 
 /** Lookups are rate limited, so one is sent only after a pause in typing. */
 export const LOOKUP_DEBOUNCE_MS = 500;
@@ -24,12 +24,7 @@ function getContactType(text: string): CustomerLookup['contactType'] {
 export function useCustomerLookup(text: string): CustomerLookup {
   const contactType = getContactType(text);
   const query = contactType === 'email' ? normalizeEmail(text) : text.trim();
-  const [debouncedQuery, setDebouncedQuery] = useState(query);
-
-  useEffect(() => {
-    const timer = setTimeout(() => setDebouncedQuery(query), LOOKUP_DEBOUNCE_MS);
-    return () => clearTimeout(timer);
-  }, [query]);
+  const debouncedQuery = useDebouncedValue(query, LOOKUP_DEBOUNCE_MS);
 
   const { data, error, refresh } = useQuery({
     key: `customers:${query}`,
