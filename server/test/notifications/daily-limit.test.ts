@@ -34,9 +34,9 @@ async function issueVouchers(owner, emails) {
   const campaignId = (await createCampaign(owner)).id;
   await runInTransaction(server.database, async (transaction) => {
     const template = await loadVoucherTemplate(transaction, owner.businessId, { campaignId }, now);
-    const getUserId = await findOrCreateUsers(transaction, emails, now);
+    const getUser = await findOrCreateUsers(transaction, emails, now);
     const recipients = emails.map((email) => ({
-      customerUserId: getUserId(email),
+      customerUserId: getUser(email).id,
       isCustomerEmailVisible: true,
     }));
     await recordIssues(transaction, template, owner.id, recipients);

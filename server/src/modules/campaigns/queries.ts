@@ -44,7 +44,8 @@ async function addTotals(
   items: IssuableCampaign[],
 ): Promise<Campaign[]> {
   const now = clock.getTime();
-  const rows = await queryMovements(database, { businessId, to: getLocalDate(now, timezone), now });
+  const history = { businessId, to: getLocalDate(now, timezone), now };
+  const rows = await queryMovements(database, history, { campaignIds: items.map((item) => item.id) });
   return items.map((item) => {
     const total = sumMovements(rows.filter((row) => row.campaignId === item.id));
     return {

@@ -6,7 +6,7 @@ import { ApiError, requireRecord } from '../../errors.ts';
 import type { Member } from '../auth/sessions.ts';
 import { enforceRateLimits, type RateLimit } from '../rate-limits/service.ts';
 import { findOrCreateUsers, lockUnerasedUser } from '../users/service.ts';
-import { maskEmail, shortenName } from './privacy.ts';
+import { maskEmail, shortenName, type Person } from './privacy.ts';
 import type { Contact, CustomerMatch } from './schemas.ts';
 
 const LOOKUPS: RateLimit = { name: 'customer_lookups', maxAttempts: 300, windowSeconds: 3600 };
@@ -43,6 +43,7 @@ export interface CustomerReference {
 export interface ResolvedCustomer {
   customerUserId: string;
   isCustomerEmailVisible: boolean;
+  person: Person;
 }
 
 /** Finds or creates the customer, who stays locked against erasure until `transaction` ends. */
@@ -52,12 +53,13 @@ export async function resolveCustomer(
   now: Date,
 ): Promise<ResolvedCustomer> {
   if (customerEmail !== undefined && customerUserId === undefined) {
-    const getUserId = await findOrCreateUsers(transaction, [customerEmail], now);
-    return { customerUserId: getUserId(customerEmail), isCustomerEmailVisible: true };
+    const getUser = await findOrCreateUsers(transaction, [customerEmail], now);
+    const person = getUser(customerEmail);
+    return { customerUserId: person.id, isCustomerEmailVisible: true, person };
   }
   if (customerUserId !== undefined && customerEmail === undefined) {
-    const user = await lockUnerasedUser(transaction, customerUserId);
-    return { customerUserId: requireRecord(user).id, isCustomerEmailVisible: false };
+    const person = requireRecord(await lockUnerasedUser(transaction, customerUserId));
+    return { customerUserId, isCustomerEmailVisible: false, person };
   }
   throw new ApiError('invalid_request', {
     message: 'Exactly one of customerEmail and customerUserId is required.',

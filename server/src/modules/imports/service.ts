@@ -122,10 +122,10 @@ export async function issueImport(
       .insert(imports)
       .values({ businessId, campaignId, actorUserId, createdAt: now, ...totals, ...idempotency });
 
-    const getUserId = await findOrCreateUsers(transaction, emails, now);
+    const getUser = await findOrCreateUsers(transaction, emails, now);
     for (let offset = 0; offset < recipients.length; offset += ISSUE_BATCH_SIZE) {
       const batch = recipients.slice(offset, offset + ISSUE_BATCH_SIZE).map(({ email, valueCents }) => ({
-        customerUserId: getUserId(email),
+        customerUserId: getUser(email).id,
         isCustomerEmailVisible: true,
         valueCents,
       }));

@@ -17,6 +17,9 @@ export interface VoucherTemplate
       VoucherRow,
       'businessId' | 'campaignId' | 'category' | 'color' | 'terms' | 'presentationAllowed' | 'createdAt'
     > {
+  businessName: string;
+  timezone: string;
+  campaignName: string;
   defaultValueCents: number;
   localDate: string;
 }
@@ -28,8 +31,6 @@ export interface Recipient extends Partial<Idempotency> {
   valueCents?: number | undefined;
   purchaseId?: string | undefined;
 }
-
-type IdentifiedRecipient = Recipient & { voucherId: string };
 
 const { placeholder } = sql;
 
@@ -81,44 +82,56 @@ const getIssueStatement = definePreparedQuery((executor) => {
     .prepare('record_issues');
 });
 
-/** Returns the ids that were inserted. A recipient whose random code is taken is skipped. */
-async function insertVouchers(
-  transaction: Executor,
-  template: VoucherTemplate,
-  actorUserId: string,
-  recipients: IdentifiedRecipient[],
-): Promise<Set<string>> {
-  const inputRows = recipients.map((recipient) => ({
-    transactionId: createUuidV7(),
+function createVoucherRow(template: VoucherTemplate, actorUserId: string, recipient: Recipient): VoucherRow {
+  const valueCents = recipient.valueCents ?? template.defaultValueCents;
+  return {
+    id: createUuidV7(),
     code: generateVoucherCode(),
-    ...recipient,
-    valueCents: recipient.valueCents ?? template.defaultValueCents,
-  }));
-  const rows = await getIssueStatement(transaction).execute({
-    actorUserId,
-    recipients: JSON.stringify(inputRows),
+    customerUserId: recipient.customerUserId,
+    isCustomerEmailVisible: recipient.isCustomerEmailVisible,
+    purchaseId: recipient.purchaseId ?? null,
+    valueCents,
+    balanceCents: valueCents,
+    redeemedCents: 0,
+    status: 'active',
+    issuedBy: actorUserId,
     ...template,
-  });
-  return new Set(rows.map((row) => row.voucherId));
+  };
 }
 
-/**
- * Creates one voucher, its `issue` row and its e-mail job per recipient. Returns the voucher ids in
- * the same order.
- */
+/** Creates one voucher, its `issue` row and its e-mail job per recipient, and returns the vouchers. */
 export async function recordIssues(
   transaction: Executor,
   template: VoucherTemplate,
   actorUserId: string,
   recipients: Recipient[],
-): Promise<string[]> {
-  const identifiedRecipients = recipients.map((recipient) => ({ voucherId: createUuidV7(), ...recipient }));
-  let pendingRecipients = identifiedRecipients;
-  while (pendingRecipients.length > 0) {
-    const insertedIds = await insertVouchers(transaction, template, actorUserId, pendingRecipients);
-    pendingRecipients = pendingRecipients.filter(({ voucherId }) => !insertedIds.has(voucherId));
+): Promise<VoucherRow[]> {
+  const issues = recipients.map((recipient) => ({
+    recipient,
+    voucher: createVoucherRow(template, actorUserId, recipient),
+  }));
+
+  let pendingIssues = issues;
+  while (pendingIssues.length > 0) {
+    const inputRows = pendingIssues.map(({ recipient, voucher }) => ({
+      voucherId: voucher.id,
+      transactionId: createUuidV7(),
+      code: voucher.code,
+      ...recipient,
+      valueCents: voucher.valueCents,
+    }));
+    const rows = await getIssueStatement(transaction).execute({
+      actorUserId,
+      recipients: JSON.stringify(inputRows),
+      ...template,
+    });
+    // The statement skips a voucher whose random code is taken.
+    const insertedIds = new Set(rows.map((row) => row.voucherId));
+    pendingIssues = pendingIssues.filter(({ voucher }) => !insertedIds.has(voucher.id));
+    for (const { voucher } of pendingIssues) voucher.code = generateVoucherCode();
   }
+
   const purchaseIds = recipients.flatMap(({ purchaseId }) => purchaseId ?? []);
   await setPurchaseLinks(transaction, purchaseIds, true);
-  return identifiedRecipients.map(({ voucherId }) => voucherId);
+  return issues.map(({ voucher }) => voucher);
 }

@@ -51,11 +51,11 @@ export async function inviteMember(
 
   return runInTransaction(context.database, async (transaction) => {
     await lockOpenBusiness(transaction, businessId, 'share');
-    const getUserId = await findOrCreateUsers(transaction, [email], now);
+    const getUser = await findOrCreateUsers(transaction, [email], now);
     const invitation = { role: 'representative', status: 'invited', permissions } as const;
     const [membership] = await transaction
       .insert(memberships)
-      .values({ ...invitation, businessId, userId: getUserId(email), createdAt: now })
+      .values({ ...invitation, businessId, userId: getUser(email).id, createdAt: now })
       .onConflictDoUpdate({
         target: [memberships.businessId, memberships.userId],
         set: invitation,

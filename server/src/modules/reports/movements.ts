@@ -87,11 +87,11 @@ export function selectMovementsAfter({ businessId, to, now }: History, afterDate
     group by local_date, campaign_id`;
 }
 
-/** Totals the history by campaign, in the intervals that begin at `startDates`. */
+/** Totals the history by campaign, in the intervals that begin at `startDates`, for all campaigns by default. */
 export async function queryMovements(
   executor: Executor,
   history: History,
-  startDates: string[] = [],
+  { startDates = [], campaignIds }: { startDates?: string[]; campaignIds?: string[] },
 ): Promise<MovementRow[]> {
   const lastCachedDate = await getLastCachedDate(executor, history.businessId);
   const movements = sql`(
@@ -110,5 +110,6 @@ export async function queryMovements(
       ...(Object.fromEntries(totals) as Record<keyof Movement, SQL<number>>),
     })
     .from(movements)
+    .where(campaignIds && inArray(dailyMovements.campaignId, campaignIds))
     .groupBy((row) => [row.campaignId, row.intervalIndex]);
 }

@@ -50,7 +50,7 @@ export async function getReport(context: Context, member: Member, query: ReportQ
   const intervals = splitPeriod(period, intervalUnit);
   const startDates = intervals.map((interval) => interval.from);
   const [rows, upcomingExpiry] = await Promise.all([
-    queryMovements(context.database, { businessId, to, now }, startDates),
+    queryMovements(context.database, { businessId, to, now }, { startDates }),
     queryUpcomingExpiry(context.database, businessId, today, now),
   ]);
 

@@ -6,6 +6,7 @@ import { businesses, memberships } from '../../db/schema/businesses.ts';
 import { users } from '../../db/schema/users.ts';
 import { ApiError } from '../../errors.ts';
 import { getErasureDueAt } from '../accounts/withdrawal-period.ts';
+import type { Person } from '../customers/privacy.ts';
 import type { Account, Membership, UserUpdate } from './schemas.ts';
 
 export async function listMemberships(
@@ -57,12 +58,9 @@ export async function updateUser(
 }
 
 /** Returns undefined for an erased user. The row stays locked against erasure until `transaction` ends. */
-export async function lockUnerasedUser(
-  transaction: Executor,
-  userId: string,
-): Promise<{ id: string } | undefined> {
+export async function lockUnerasedUser(transaction: Executor, userId: string): Promise<Person | undefined> {
   const [user] = await transaction
-    .select({ id: users.id })
+    .select({ id: users.id, email: users.email, displayName: users.displayName })
     .from(users)
     .where(and(eq(users.id, userId), isNull(users.erasedAt)))
     .for('key share');
@@ -73,43 +71,45 @@ const getUserUpsert = definePreparedQuery((executor) => {
   const input = executor.$with('input', {}).as(sql`
     select * from json_to_recordset(${sql.placeholder('newUsers')}::json) as input (id uuid, email text)`);
   const existingUsers = executor.$with('existing_users', {}).as(sql`
-    select id, email from ${users} where email = any(array(select email from input)) for key share`);
+    select id, email, display_name from ${users}
+    where email = any(array(select email from input))
+    for key share`);
   const insertedUsers = executor.$with('inserted_users', {}).as(sql`
     insert into ${users} (id, email, created_at)
     select id, email, ${sql.placeholder('now')} from input
     where email not in (select email from existing_users)
     on conflict (email) do nothing
-    returning id, email`);
+    returning id, email, display_name`);
   return executor
     .with(input, existingUsers, insertedUsers)
-    .select({ id: sql<string>`id`, email: sql<string>`email` })
+    .select({ id: sql<string>`id`, email: sql<string>`email`, displayName: sql<string | null>`display_name` })
     .from(sql`(table existing_users union all table inserted_users) as found_users`)
     .prepare('upsert_users');
 });
 
 /**
- * Returns a lookup from each of `emails` to its user id, and creates the users that do not exist.
+ * Returns a lookup from each of `emails` to its user, and creates the users that do not exist.
  * The rows stay locked against erasure until `transaction` ends.
  */
 export async function findOrCreateUsers(
   transaction: Executor,
   emails: string[],
   now: Date,
-): Promise<(email: string) => string> {
+): Promise<(email: string) => Person> {
   // One order for all callers, so that overlapping lists cannot deadlock.
   let pendingEmails = [...new Set(emails)].sort();
-  const idsByEmail = new Map<string, string>();
+  const usersByEmail = new Map<string, Person>();
   // A user that a parallel request creates meanwhile is visible only to the next statement.
   while (pendingEmails.length > 0) {
     const newUsers = JSON.stringify(pendingEmails.map((email) => ({ id: createUuidV7(), email })));
     const rows = await getUserUpsert(transaction).execute({ newUsers, now });
-    for (const { email, id } of rows) idsByEmail.set(email, id);
-    pendingEmails = pendingEmails.filter((email) => !idsByEmail.has(email));
+    for (const row of rows) usersByEmail.set(row.email, row);
+    pendingEmails = pendingEmails.filter((email) => !usersByEmail.has(email));
   }
 
   return (email) => {
-    const id = idsByEmail.get(email);
-    if (id === undefined) throw new Error('email is not one of emails');
-    return id;
+    const user = usersByEmail.get(email);
+    if (!user) throw new Error('email is not one of emails');
+    return user;
   };
 }

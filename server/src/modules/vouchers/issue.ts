@@ -34,19 +34,17 @@ export async function issueVoucher(
   const now = context.clock.getTime();
   const { valueCents, purchaseId } = newVoucher;
 
-  const voucherId = await runInTransaction(context.database, async (transaction) => {
+  const record = await runInTransaction(context.database, async (transaction) => {
     const template = await loadVoucherTemplate(transaction, member.businessId, newVoucher, now);
     if (purchaseId) await lockLinkablePurchase(transaction, member.businessId, purchaseId);
-    const customer = await resolveCustomer(transaction, newVoucher, now);
+    const { person, ...customer } = await resolveCustomer(transaction, newVoucher, now);
     const recipient = { valueCents, purchaseId, ...customer, ...idempotency };
-    return getOnlyRow(await recordIssues(transaction, template, member.userId, [recipient]));
+    const voucher = getOnlyRow(await recordIssues(transaction, template, member.userId, [recipient]));
+    const { businessName, timezone, campaignName } = template;
+    return { voucher, businessName, timezone, campaignName, customer: person };
   }).catch(async (error: unknown) => {
     const issue = await replayOrRethrow(error, idempotency, (key) => queryIssuesByKey(context, member, key));
-    return issue.voucherId;
+    return getVoucherRecord(context.database, member.businessId, issue.voucherId);
   });
-
-  return serializeBusinessVoucher(
-    await getVoucherRecord(context.database, member.businessId, voucherId),
-    now,
-  );
+  return serializeBusinessVoucher(record, now);
 }

@@ -16,7 +16,12 @@ type TemplateRequest = Pick<
 
 const getCampaignLockQuery = definePreparedQuery((executor) =>
   executor
-    .select({ campaign: campaigns, timezone: businesses.timezone, closedAt: businesses.closedAt })
+    .select({
+      campaign: campaigns,
+      businessName: businesses.name,
+      timezone: businesses.timezone,
+      closedAt: businesses.closedAt,
+    })
     .from(businesses)
     .innerJoin(campaigns, eq(campaigns.businessId, businesses.id))
     .where(
@@ -54,7 +59,7 @@ export async function loadVoucherTemplate(
     businessId,
     campaignId: request.campaignId,
   });
-  const { campaign, timezone, closedAt } = requireRecord(row);
+  const { campaign, businessName, timezone, closedAt } = requireRecord(row);
 
   const today = getLocalDate(now, timezone);
   if (closedAt || !isCampaignIssuing(campaign, today)) throw new ApiError('campaign_not_issuing');
@@ -70,7 +75,10 @@ export async function loadVoucherTemplate(
 
   return {
     businessId,
+    businessName,
+    timezone,
     campaignId: campaign.id,
+    campaignName: campaign.name,
     defaultValueCents: campaign.defaultValueCents,
     category: request.category ?? campaign.category,
     color: request.color ?? campaign.color,
