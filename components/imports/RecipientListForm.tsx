@@ -71,7 +71,7 @@ export function RecipientListForm({ form, review }: RecipientListFormProps): Rea
       <Controller
         control={control}
         name="campaignId"
-        rules={{ validate: () => campaign !== undefined || t('imports.campaignRequired') }}
+        rules={{ validate: () => campaign !== undefined || t('campaigns.field.required') }}
         render={({ field, fieldState }) => (
           <CampaignField
             query={campaignQuery}

@@ -38,7 +38,7 @@ export function ReportContent({ report }: { report: Report }): ReactElement {
   return (
     <>
       <TotalCard
-        label={t('reports.owed')}
+        label={t('reports.outstanding')}
         cents={total.closingBalanceCents}
         caption={to < today ? t('reports.atEndOf', { date: formatters.formatDate(to) }) : t('reports.now')}
       />

@@ -8,7 +8,7 @@ function scrollToText(page, text) {
 
 test('reports', async ({ page, context, t, capture }) => {
   await openApp(page, '/business/reports', await signInAsMember('helena@example.com'));
-  await findText(page, t('reports.owed')).waitFor();
+  await findText(page, t('reports.outstanding')).waitFor();
   await capture('reports-filled');
   await scrollToText(page, t('reports.chart.title.day'));
   await capture('reports-chart');
@@ -38,7 +38,7 @@ test('reports with long names and large amounts', async ({ page, t, capture }) =
     await owner.post('/vouchers', { campaignId: campaign.id, customerEmail: createEmail() });
   }
   await openApp(page, '/business/reports', owner);
-  await findText(page, t('reports.owed')).waitFor();
+  await findText(page, t('reports.outstanding')).waitFor();
   await capture('reports-long');
 
   await press(page, new RegExp(LONG_NAME));

@@ -52,7 +52,7 @@ describe('figures', () => {
     await openReports();
 
     expect(screen.root).toHaveTextContent(
-      /Opening balanceR\$ 100.00\+IssuedR\$ 90.00−RedeemedR\$ 30.00\+ReversedR\$ 4.00−CancelledR\$ 7.00−Unused remainderR\$ 5.00−ExpiredR\$ 8.00=Closing balanceR\$ 144.00/,
+      /Opening balanceR\$ 100.00\+IssuedR\$ 90.00−RedeemedR\$ 30.00\+UndoneR\$ 4.00−CancelledR\$ 7.00−Unused remainderR\$ 5.00−ExpiredR\$ 8.00=Closing balanceR\$ 144.00/,
     );
   });
 

@@ -59,7 +59,7 @@ export const businessVouchers = defineResources(
     detail: {
       title: 'Vale',
       issued: 'Vale emitido para {{name}}',
-      presentation: 'Cliente pode apresentar',
+      presentation: 'Liberado para uso',
       presentationOn: 'Desative para pausar este vale',
       presentationOff: 'Pausado: nem o QR code nem o código digitado funcionam',
       code: 'Código',

@@ -11,7 +11,7 @@ export const businesses = defineResources(
     timezones: {
       brasilia: { title: 'Brasília time', regions: 'Most of Brazil' },
       amazon: { title: 'Amazon time', regions: 'AM, MS, MT, RO and RR' },
-      acre: { title: 'Acre time', regions: 'AC and the south-west of AM' },
+      acre: { title: 'Acre time', regions: 'AC and the southwest of AM' },
       noronha: { title: 'Noronha time', regions: 'Fernando de Noronha' },
     },
     create: {

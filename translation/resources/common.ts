@@ -106,7 +106,7 @@ export const common = defineResources(
     },
     notFound: {
       title: 'Esta página não existe',
-      message: 'O link pode estar antigo ou incompleto.',
+      message: 'O link pode ser antigo ou estar incompleto.',
       action: 'Ir para o início',
     },
     crash: { title: 'Algo deu errado', message: 'Seus vales e saldos estão seguros.' },

@@ -14,7 +14,7 @@ export const dashboard = defineResources(
     noPermissions: 'You can follow the totals. Ask the owner for permission to do more.',
     openCampaigns: 'Open campaigns',
     noOpenCampaign: 'No campaign is open',
-    noOpenCampaignHint: 'Open one to issue vouchers.',
+    noOpenCampaignHint: 'Activate one to issue vouchers.',
     tracking: 'Keep track',
     till: 'Close the till',
     tillHint: 'The day’s totals, by team member',
@@ -70,7 +70,7 @@ export const dashboard = defineResources(
       createCampaign: 'Criar campanha',
       activateCampaign: 'Ativar uma campanha',
       example: 'O que seus clientes vão ver',
-      exampleCampaign: 'Exemplo: cartão-presente',
+      exampleCampaign: 'Exemplo: vale-presente',
     },
   },
 );

@@ -53,7 +53,7 @@ export const deletion = defineResources(
       confirm: 'Transfer business',
       done: 'Business transferred',
       doneMessage:
-        '{{name}} now owns {{businessName}}. If the Pix key or the tax id is yours, ask them to change it.',
+        '{{name}} now owns {{businessName}}. If the Pix key or the CPF is yours, ask them to change it.',
     },
     closing: {
       title: 'Or close it for good',
@@ -93,7 +93,7 @@ export const deletion = defineResources(
     consequences: {
       title: 'A partir de {{date}}',
       erased: 'Seus dados são apagados',
-      erasedHint: 'Nome, e-mail, celular e acesso a equipes.',
+      erasedHint: 'Nome, e-mail, telefone e acesso a equipes.',
       vouchers: 'Seus vales são cancelados',
       vouchersHint: 'O saldo que sobrar não pode ser recuperado.',
       kept: 'Ficam só os valores',

@@ -5,7 +5,6 @@ export const imports = defineResources(
   {
     title: 'Issue to a list',
     campaign: 'Campaign',
-    campaignRequired: 'Choose a campaign.',
     defaultValue: 'Anyone listed without a value gets {{amount}}.',
     sources: { file: 'CSV file', text: 'Paste addresses' },
     file: {
@@ -106,14 +105,13 @@ export const imports = defineResources(
       amount_out_of_range: 'The value must be from R$\u00A00.01 to R$\u00A0100,000.00.',
     } satisfies Record<ImportProblemCode, string>,
     errorReasons: {
-      total_changed: "The campaign's value has changed, so nothing was issued. Check the new total.",
+      total_changed: 'The campaign’s value has changed, so nothing was issued. Check the new total.',
       body_too_large: 'This is too long to send. Split it into smaller parts.',
     },
   },
   {
-    title: 'Emitir para uma lista',
+    title: 'Emitir em lote',
     campaign: 'Campanha',
-    campaignRequired: 'Escolha uma campanha.',
     defaultValue: 'Quem estiver sem valor na lista recebe {{amount}}.',
     sources: { file: 'Arquivo CSV', text: 'Colar e-mails' },
     file: {
@@ -123,12 +121,12 @@ export const imports = defineResources(
       limits: 'CSV de até 10.000 linhas e 2 MB',
       required: 'Escolha um arquivo primeiro.',
       tooLarge: 'Este arquivo passa de 2 MB. Apague as colunas que não usa e salve como CSV.',
-      unreadable: 'Não deu para abrir o arquivo. Salve-o neste celular e tente de novo.',
+      unreadable: 'Não deu para abrir o arquivo. Salve uma cópia neste celular e tente de novo.',
     },
     text: {
       label: 'E-mails',
       placeholder: 'ana@exemplo.com\nbruno@exemplo.com 50,00',
-      hint: 'Um e-mail por linha. Para outro valor, escreva-o depois do e-mail.',
+      hint: 'Um e-mail por linha. Se quiser outro valor, escreva depois do e-mail.',
       required: 'Cole pelo menos um e-mail.',
     },
     example: {
@@ -204,7 +202,7 @@ export const imports = defineResources(
       missing_email_column:
         'Inclua uma primeira linha com o nome das colunas: “e-mail” e, se houver, “valor”.',
       duplicate_column: 'Duas colunas querem dizer a mesma coisa. Apague ou renomeie uma.',
-      invalid_quote: 'Há aspas fora do lugar. Remova-as.',
+      invalid_quote: 'Há aspas fora do lugar. Apague as aspas.',
       row_above_header: 'Este e-mail está acima dos nomes das colunas. Leve os nomes para o topo.',
       extra_cells: 'Esta linha tem mais células do que colunas. Coloque entre aspas o valor com vírgula.',
       missing_email: 'Falta o e-mail. Preencha ou apague a linha.',

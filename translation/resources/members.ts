@@ -18,7 +18,7 @@ export const members = defineResources(
       validate: {
         label: 'Validate',
         title: 'Validate vouchers',
-        description: "Scan a customer's voucher and debit it.",
+        description: 'Scan a customer’s voucher and debit it.',
       },
       issue: {
         label: 'Issue',
@@ -84,7 +84,7 @@ export const members = defineResources(
     emptyHint: 'Convide seus atendentes. Cada um entra com o próprio e-mail e só faz o que você permitir.',
     permissionsTitle: 'Permissões',
     permissionsHint:
-      'Toda a equipe vê os totais do dia. Só você cuida da equipe, dos ajustes e dos relatórios.',
+      'Toda a equipe vê os totais do dia. Só você cuida da equipe, das configurações e dos relatórios.',
     permissions: {
       validate: { label: 'Validar', title: 'Validar vales', description: 'Ler o vale do cliente e debitar.' },
       issue: {

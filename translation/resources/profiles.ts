@@ -47,7 +47,7 @@ export const profiles = defineResources(
     customerHint: 'Seus vales',
     roles: { owner: 'Responsável', representative: 'Atendente' },
     revoked: 'Você não faz mais parte da equipe de {{businessName}}.',
-    dismiss: 'Dispensar',
+    dismiss: 'Fechar aviso',
     ownName: 'Seu nome',
     ownNameHint: 'A equipe vê seu nome ao lado do que você faz.',
     picker: {

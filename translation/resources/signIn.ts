@@ -8,7 +8,7 @@ export const signIn = defineResources(
     emailPlaceholder: 'you@example.com',
     sendCode: 'Send code',
     sample: {
-      firstBusiness: 'Your bookshop',
+      firstBusiness: 'Your bookstore',
       firstCampaign: 'Gift card',
       secondBusiness: 'Your favorite café',
       secondCampaign: 'Birthday treat',
