@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/ui/Banner';
 import { RowGroup } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
-import { OptionRow } from '@/components/ui/OptionRow';
+import { OptionGroup, OptionRow } from '@/components/ui/OptionRow';
 import { Section } from '@/components/ui/Section';
 import { Sheet } from '@/components/ui/Sheet';
 import { SwitchRow } from '@/components/ui/SwitchRow';
@@ -61,7 +61,7 @@ export function PreferencesSection({ user }: { user: User }): ReactElement {
       <Banner tone="danger" message={saving.errorMessage} />
       {isPickingLanguage && (
         <Sheet title={t('account.language')} onClose={() => setIsPickingLanguage(false)}>
-          <RowGroup>
+          <OptionGroup label={t('account.language')}>
             {LOCALES.map((option) => (
               <OptionRow
                 key={option}
@@ -70,7 +70,7 @@ export function PreferencesSection({ user }: { user: User }): ReactElement {
                 onSelect={() => selectLanguage(option)}
               />
             ))}
-          </RowGroup>
+          </OptionGroup>
         </Sheet>
       )}
     </Section>

@@ -1,12 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { Pressable } from 'react-native';
 import { CampaignTile } from '@/components/campaigns/CampaignTile';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
-import { RowGroup } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
-import { OptionRow } from '@/components/ui/OptionRow';
+import { OptionGroup, OptionRow } from '@/components/ui/OptionRow';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { Sheet } from '@/components/ui/Sheet';
 import { SkeletonRows } from '@/components/ui/Skeleton';
@@ -54,26 +53,24 @@ export function CampaignFilter({ campaignId, onChange }: CampaignFilterProps): R
         <Sheet title={t('businessVouchers.filterByCampaign')} onClose={() => setIsOpen(false)}>
           <QueryContent query={campaigns} skeleton={<SkeletonRows rowCount={3} />}>
             {({ items }) => (
-              <View role="radiogroup">
-                <RowGroup>
+              <OptionGroup label={t('businessVouchers.filterByCampaign')}>
+                <OptionRow
+                  icon="albums-outline"
+                  title={t('businessVouchers.allCampaigns')}
+                  isSelected={!campaignId}
+                  onSelect={() => selectCampaign(undefined)}
+                />
+                {items.map(({ id, name, category, color: campaignColor, status }) => (
                   <OptionRow
-                    icon="albums-outline"
-                    title={t('businessVouchers.allCampaigns')}
-                    isSelected={!campaignId}
-                    onSelect={() => selectCampaign(undefined)}
+                    key={id}
+                    leading={<CampaignTile campaign={{ category, color: campaignColor }} />}
+                    title={name}
+                    subtitle={status === 'closed' ? t('businessVouchers.closedCampaign') : undefined}
+                    isSelected={id === campaignId}
+                    onSelect={() => selectCampaign(id)}
                   />
-                  {items.map(({ id, name, category, color: campaignColor, status }) => (
-                    <OptionRow
-                      key={id}
-                      leading={<CampaignTile campaign={{ category, color: campaignColor }} />}
-                      title={name}
-                      subtitle={status === 'closed' ? t('businessVouchers.closedCampaign') : undefined}
-                      isSelected={id === campaignId}
-                      onSelect={() => selectCampaign(id)}
-                    />
-                  ))}
-                </RowGroup>
-              </View>
+                ))}
+              </OptionGroup>
             )}
           </QueryContent>
           {campaigns.data?.nextCursor ? (

@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, RowGroup } from '@/components/ui/Card';
+import { Card } from '@/components/ui/Card';
 import { Field } from '@/components/ui/Field';
 import { ListRow } from '@/components/ui/ListRow';
-import { OptionRow } from '@/components/ui/OptionRow';
+import { OptionGroup, OptionRow } from '@/components/ui/OptionRow';
 import { SelectField } from '@/components/ui/SelectField';
 import { Sheet } from '@/components/ui/Sheet';
 import { findTimezoneGroup, TIMEZONE_GROUPS } from './timezones';
@@ -43,7 +43,7 @@ export function TimezoneField({ value, onChange, isFixed }: TimezoneFieldProps):
       />
       {isOpen && (
         <Sheet title={label} onClose={() => setIsOpen(false)}>
-          <RowGroup>
+          <OptionGroup label={label}>
             {TIMEZONE_GROUPS.map((group) => (
               <OptionRow
                 key={group.name}
@@ -56,7 +56,7 @@ export function TimezoneField({ value, onChange, isFixed }: TimezoneFieldProps):
                 }}
               />
             ))}
-          </RowGroup>
+          </OptionGroup>
         </Sheet>
       )}
     </>

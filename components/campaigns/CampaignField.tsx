@@ -1,10 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { RowGroup } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import type { FieldProps } from '@/components/ui/Field';
-import { OptionRow } from '@/components/ui/OptionRow';
+import { OptionGroup, OptionRow } from '@/components/ui/OptionRow';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { SelectField } from '@/components/ui/SelectField';
 import { Sheet } from '@/components/ui/Sheet';
@@ -39,23 +37,21 @@ export function CampaignField({ query, value, onChange, ...fieldProps }: Campaig
       );
     }
     return (
-      <View role="radiogroup">
-        <RowGroup>
-          {campaigns.map((campaign) => (
-            <OptionRow
-              key={campaign.id}
-              leading={<CampaignTile campaign={campaign} />}
-              title={campaign.name}
-              subtitle={summarizeCampaign(t, formatters, campaign)}
-              isSelected={campaign.id === value?.id}
-              onSelect={() => {
-                setIsOpen(false);
-                if (campaign.id !== value?.id) onChange(campaign);
-              }}
-            />
-          ))}
-        </RowGroup>
-      </View>
+      <OptionGroup label={t('campaigns.field.label')}>
+        {campaigns.map((campaign) => (
+          <OptionRow
+            key={campaign.id}
+            leading={<CampaignTile campaign={campaign} />}
+            title={campaign.name}
+            subtitle={summarizeCampaign(t, formatters, campaign)}
+            isSelected={campaign.id === value?.id}
+            onSelect={() => {
+              setIsOpen(false);
+              if (campaign.id !== value?.id) onChange(campaign);
+            }}
+          />
+        ))}
+      </OptionGroup>
     );
   }
 

@@ -5,13 +5,7 @@ import { View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
-import { Section } from '@/components/ui/Section';
-import { Ticket } from '@/components/vouchers/Ticket';
-import { VOUCHER_COLORS } from '@/constants/tokens';
-import { useMembership } from '@/contexts/MembershipContext';
 import type { Dashboard } from '@/types/api';
-
-const EXAMPLE_VALUE_CENTS = 5000;
 
 interface StepProps {
   number: number;
@@ -106,24 +100,5 @@ export function FirstRunCard({ dashboard }: { dashboard: Dashboard }): ReactElem
       />
       <NextStepButton dashboard={dashboard} />
     </View>
-  );
-}
-
-/** A ticket with the business's name, for an owner who has not seen one yet. */
-export function ExampleVoucherSection(): ReactElement {
-  const { t } = useTranslation();
-  const { businessName } = useMembership();
-  return (
-    <Section title={t('dashboard.firstRun.example')}>
-      <Ticket
-        businessName={businessName}
-        campaignName={t('dashboard.firstRun.exampleCampaign')}
-        category="gift"
-        color={VOUCHER_COLORS.teal}
-        valueCents={EXAMPLE_VALUE_CENTS}
-        balanceCents={EXAMPLE_VALUE_CENTS}
-        expiryText={t('vouchers.expiry.none')}
-      />
-    </Section>
   );
 }

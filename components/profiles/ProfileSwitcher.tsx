@@ -4,8 +4,7 @@ import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
-import { RowGroup } from '@/components/ui/Card';
-import { OptionRow } from '@/components/ui/OptionRow';
+import { OptionGroup, OptionRow } from '@/components/ui/OptionRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { useStore } from '@/contexts/RuntimeContext';
 import { useLeaveTeam } from '@/hooks/profiles/useOwnMembership';
@@ -28,7 +27,7 @@ export function ProfileSwitcher({ onClose }: { onClose(): void }): ReactElement 
 
   return (
     <Sheet title={t('profiles.switchProfile')} onClose={onClose}>
-      <RowGroup>
+      <OptionGroup label={t('profiles.switchProfile')}>
         {listProfileRows(t, session.account).map(({ profileId, ...rowProps }) => (
           <OptionRow
             key={profileId}
@@ -40,7 +39,7 @@ export function ProfileSwitcher({ onClose }: { onClose(): void }): ReactElement 
             }}
           />
         ))}
-      </RowGroup>
+      </OptionGroup>
       <InvitationRows onOpen={onClose} />
       <Button
         variant="secondary"

@@ -1,10 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
-import { RowGroup } from '@/components/ui/Card';
 import { ClearButton } from '@/components/ui/ClearButton';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { OptionRow } from '@/components/ui/OptionRow';
+import { OptionGroup, OptionRow } from '@/components/ui/OptionRow';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { SelectField } from '@/components/ui/SelectField';
 import { Sheet } from '@/components/ui/Sheet';
@@ -79,7 +78,7 @@ export function PurchaseLinkField({
           <QueryContent query={linkableList} skeleton={<SkeletonRows rowCount={3} />}>
             {({ items }) =>
               items.length > 0 ? (
-                <RowGroup>{items.map(renderOption)}</RowGroup>
+                <OptionGroup label={label}>{items.map(renderOption)}</OptionGroup>
               ) : (
                 <EmptyState icon="card-outline" title={t('purchases.linkField.empty')} />
               )

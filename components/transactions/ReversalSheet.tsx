@@ -1,10 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
-import { RowGroup } from '@/components/ui/Card';
-import { OptionRow } from '@/components/ui/OptionRow';
+import { OptionGroup, OptionRow } from '@/components/ui/OptionRow';
 import { Section } from '@/components/ui/Section';
 import { Sheet } from '@/components/ui/Sheet';
 import { SubmitStatus } from '@/components/ui/SubmitStatus';
@@ -36,18 +34,16 @@ export function ReversalForm({ transaction, onReversed }: ReversalFormProps): Re
         {t('transactions.reversal.message', { amount, name: getCustomerName(t, transaction.customer) })}
       </AppText>
       <Section title={t('transactions.reversal.reason')}>
-        <View role="radiogroup" aria-label={t('transactions.details.reason')}>
-          <RowGroup>
-            {REASONS.map((option) => (
-              <OptionRow
-                key={option}
-                title={t(`transactions.reasons.${option}`)}
-                isSelected={option === reason}
-                onSelect={() => setReason(option)}
-              />
-            ))}
-          </RowGroup>
-        </View>
+        <OptionGroup label={t('transactions.details.reason')}>
+          {REASONS.map((option) => (
+            <OptionRow
+              key={option}
+              title={t(`transactions.reasons.${option}`)}
+              isSelected={option === reason}
+              onSelect={() => setReason(option)}
+            />
+          ))}
+        </OptionGroup>
       </Section>
       <SubmitStatus errorMessage={reversal.errorMessage} />
       <Button

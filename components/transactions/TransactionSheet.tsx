@@ -11,7 +11,7 @@ import { useServices } from '@/contexts/RuntimeContext';
 import { useFormatters } from '@/hooks/useFormatters';
 import type { BusinessTransaction } from '@/types/api';
 import { ReversalForm } from './ReversalSheet';
-import { getTransactionKind } from './TransactionRow';
+import { getTransactionKind } from './transactionKinds';
 import { getActorName, getBusinessKindLabel, getCustomerName } from './transactionTexts';
 
 interface TransactionSheetProps {

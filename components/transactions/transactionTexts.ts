@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 import type { BusinessTransaction, CustomerSummary } from '@/types/api';
-import { getTransactionKind } from './TransactionRow';
+import { getTransactionKind } from './transactionKinds';
 
 export function getCustomerName(t: TFunction, customer: CustomerSummary): string {
   return customer.displayName ?? t('common.erasedUser');

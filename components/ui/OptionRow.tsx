@@ -1,5 +1,6 @@
-import type { ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
+import { RowGroup } from './Card';
 import { Icon } from './Icon';
 import { ListRow, type ListRowProps } from './ListRow';
 
@@ -8,7 +9,7 @@ interface OptionRowProps extends Omit<ListRowProps, 'trailing' | 'onPress'> {
   onSelect(): void;
 }
 
-/** One choice of several, for a `RowGroup`. */
+/** One choice of several, for an `OptionGroup`. */
 export function OptionRow({ isSelected, onSelect, ...rowProps }: OptionRowProps): ReactElement {
   const indicator = isSelected ? (
     <Icon name="checkmark-circle" size={24} color="success" />
@@ -24,5 +25,14 @@ export function OptionRow({ isSelected, onSelect, ...rowProps }: OptionRowProps)
     >
       <ListRow {...rowProps} trailing={indicator} />
     </Pressable>
+  );
+}
+
+/** A card of `OptionRow`s, which a screen reader treats as one set of choices. */
+export function OptionGroup({ label, children }: PropsWithChildren<{ label: string }>): ReactElement {
+  return (
+    <View role="radiogroup" aria-label={label}>
+      <RowGroup>{children}</RowGroup>
+    </View>
   );
 }

@@ -10,7 +10,7 @@ import { getTextColorOn } from '@/utils/contrast';
 import { getCategoryIcon, getCategoryLabel } from './categories';
 import { Perforation } from './Perforation';
 
-export interface TicketProps extends Pick<
+interface TicketProps extends Pick<
   Voucher,
   'businessName' | 'campaignName' | 'category' | 'color' | 'valueCents' | 'balanceCents'
 > {

@@ -5,14 +5,10 @@ import {
   createVoucherScenario,
   signInAsMember,
 } from '../support/api';
-import { fillField, findText, openApp, press } from '../support/app';
+import { fillField, findText, openApp, press, scrollToText } from '../support/app';
 import { LARGE_AMOUNT_CENTS, LONG_NAME, test } from '../support/capture';
 
 const LIST_PATH = '/business/campaigns';
-
-function scrollToText(page, text) {
-  return findText(page, text).evaluate((element) => element.scrollIntoView());
-}
 
 test('campaigns list and page', async ({ page, t, capture }) => {
   await openApp(page, LIST_PATH, await signInAsMember('helena@example.com'));

@@ -1,10 +1,6 @@
 import { createEmail, createOwner, createVoucherScenario, signInAsMember } from '../support/api';
-import { findText, openApp, press } from '../support/app';
+import { findText, openApp, press, scrollToText } from '../support/app';
 import { LARGE_AMOUNT_CENTS, LONG_NAME, test } from '../support/capture';
-
-function scrollToText(page, text) {
-  return findText(page, text).evaluate((element) => element.scrollIntoView());
-}
 
 test('reports', async ({ page, context, t, capture }) => {
   await openApp(page, '/business/reports', await signInAsMember('helena@example.com'));

@@ -46,3 +46,7 @@ export async function signInByCode(page, email) {
   await expect(findText(page, 'Check your e-mail')).toBeVisible();
   await fillField(page, '6-digit code', await readSignInCode(email));
 }
+
+export function scrollToText(page, text) {
+  return findText(page, text).evaluate((element) => element.scrollIntoView());
+}

@@ -1,9 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { Controller, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { RowGroup } from '@/components/ui/Card';
-import { OptionRow } from '@/components/ui/OptionRow';
+import { OptionGroup, OptionRow } from '@/components/ui/OptionRow';
 import { SelectField } from '@/components/ui/SelectField';
 import { Sheet } from '@/components/ui/Sheet';
 import { TextField } from '@/components/ui/TextField';
@@ -45,22 +43,20 @@ export function CategoryField(): ReactElement {
       )}
       {isOpen && (
         <Sheet title={label} onClose={() => setIsOpen(false)}>
-          <View role="radiogroup" aria-label={label}>
-            <RowGroup>
-              {OPTIONS.map((option) => (
-                <OptionRow
-                  key={option}
-                  icon={getCategoryIcon(option)}
-                  title={getOptionLabel(option)}
-                  isSelected={option === categoryField.value}
-                  onSelect={() => {
-                    setIsOpen(false);
-                    categoryField.onChange(option);
-                  }}
-                />
-              ))}
-            </RowGroup>
-          </View>
+          <OptionGroup label={label}>
+            {OPTIONS.map((option) => (
+              <OptionRow
+                key={option}
+                icon={getCategoryIcon(option)}
+                title={getOptionLabel(option)}
+                isSelected={option === categoryField.value}
+                onSelect={() => {
+                  setIsOpen(false);
+                  categoryField.onChange(option);
+                }}
+              />
+            ))}
+          </OptionGroup>
         </Sheet>
       )}
     </>

@@ -1,7 +1,8 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getTransactionKind, TransactionRow } from '@/components/transactions/TransactionRow';
+import { getTransactionKind } from '@/components/transactions/transactionKinds';
+import { TransactionRow } from '@/components/transactions/TransactionRow';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { TabHeader } from '@/components/ui/Header';
 import { PagedList } from '@/components/ui/PagedList';

@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import {
-  OpenCampaignsSection,
-  QuickActions,
-  TrackingSection,
-} from '@/components/dashboard/DashboardSections';
-import { ExampleVoucherSection, FirstRunCard } from '@/components/dashboard/FirstRunCard';
+import { ExampleVoucherSection } from '@/components/dashboard/ExampleVoucherSection';
+import { FirstRunCard } from '@/components/dashboard/FirstRunCard';
+import { OpenCampaignsSection } from '@/components/dashboard/OpenCampaignsSection';
+import { QuickActions } from '@/components/dashboard/QuickActions';
 import { SummaryCard } from '@/components/dashboard/SummaryCard';
+import { TrackingSection } from '@/components/dashboard/TrackingSection';
 import { BusinessHeader } from '@/components/profiles/BusinessHeader';
 import { PendingPurchasesSection } from '@/components/purchases/PendingPurchasesSection';
 import { PendingDebitNotice } from '@/components/redemption/PendingDebitNotice';
