@@ -59,16 +59,14 @@ export class Seeder {
     permissions: Permission[],
   ): Promise<Member> {
     const userId = await this.getUserId(person);
-    await this.context.database
-      .insert(memberships)
-      .values({
-        businessId,
-        userId,
-        permissions,
-        role: 'representative',
-        status: 'active',
-        createdAt: this.clock.getTime(),
-      });
+    await this.context.database.insert(memberships).values({
+      businessId,
+      userId,
+      permissions,
+      role: 'representative',
+      status: 'active',
+      createdAt: this.clock.getTime(),
+    });
     return this.getMember(userId, businessId);
   }
 
