@@ -11,6 +11,16 @@ import { summarizeCampaign } from './campaignTexts';
 import { CampaignTile } from './CampaignTile';
 import { CampaignTotals } from './CampaignTotals';
 
+/** The redeemed amount against the outstanding one. Decorative: `CampaignTotals` gives both. */
+function RedeemedBar({ campaign: { color, redeemedCents, outstandingCents } }: { campaign: Campaign }): ReactElement {
+  const redeemedRatio = redeemedCents / Math.max(1, redeemedCents + outstandingCents);
+  return (
+    <View className="h-1.5 overflow-hidden rounded-full bg-divider">
+      <View className="h-1.5 rounded-full" style={{ backgroundColor: color, width: `${100 * redeemedRatio}%` }} />
+    </View>
+  );
+}
+
 export function CampaignCard({ campaign }: { campaign: Campaign }): ReactElement {
   const { t } = useTranslation();
   const formatters = useFormatters();
@@ -36,9 +46,10 @@ export function CampaignCard({ campaign }: { campaign: Campaign }): ReactElement
           </View>
         </View>
         {campaign.status !== 'draft' && (
-          <View className="border-t border-divider pt-3">
+          <>
+            <RedeemedBar campaign={campaign} />
             <CampaignTotals campaign={campaign} />
-          </View>
+          </>
         )}
       </Card>
     </Pressable>

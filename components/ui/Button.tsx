@@ -8,7 +8,7 @@ import { Icon, type IconName } from './Icon';
 const VARIANTS = {
   primary: { containerClass: 'border-primary bg-primary', foreground: 'onPrimary' },
   secondary: { containerClass: 'border-text', foreground: 'text' },
-  danger: { containerClass: 'border-danger-tint bg-danger-tint', foreground: 'danger' },
+  danger: { containerClass: 'border-danger bg-danger-tint', foreground: 'danger' },
   text: { containerClass: 'border-transparent', foreground: 'primaryText' },
   /** On `surfaceInverse` and over the camera. */
   inverse: { containerClass: 'border-inverse-divider', foreground: 'onInverse' },

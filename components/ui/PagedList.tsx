@@ -102,7 +102,9 @@ export function PagedList<Item extends { id: string }>({
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       style={{ flex: 1 }}
-      contentContainerStyle={{ paddingLeft: SCREEN_PADDING, paddingRight: SCREEN_PADDING, paddingBottom: 40 }}
+      contentContainerStyle={{
+// Centers the empty and error states.
+flexGrow: items.length === 0 ? 1 : 0, paddingLeft: SCREEN_PADDING, paddingRight: SCREEN_PADDING, paddingBottom: 56 }}
       {...refreshControl}
     />
   );

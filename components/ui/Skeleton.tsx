@@ -36,6 +36,16 @@ export function SkeletonTotal({ children }: PropsWithChildren): ReactElement {
   );
 }
 
+/** In the shape of labeled form fields. */
+export function SkeletonFields({ fieldCount }: { fieldCount: number }): ReactElement[] {
+  return Array.from({ length: fieldCount }, (_, fieldIndex) => (
+    <View key={fieldIndex} className="gap-2.5 pt-1">
+      <SkeletonBlock className="h-3 w-1/3 rounded-full" />
+      <View className="h-[52px] rounded-control border border-divider bg-surface" />
+    </View>
+  ));
+}
+
 /** In the shape of a `RowGroup` of `ListRow`s. */
 export function SkeletonRows({ rowCount = 5 }: { rowCount?: number }): ReactElement {
   return (

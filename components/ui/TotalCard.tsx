@@ -19,7 +19,7 @@ export function TotalCard({
   const { formatMoney } = useFormatters();
   return (
     <View accessible className="gap-0.5 rounded-ticket bg-surface-inverse p-5">
-      <AppText size="sm" weight="semibold" color="onInverse">
+      <AppText size="sm" weight="semibold" color="onInverseMuted">
         {label}
       </AppText>
       <AppText
@@ -31,7 +31,7 @@ export function TotalCard({
       >
         {formatMoney(cents)}
       </AppText>
-      <AppText size="sm" color="onInverseMuted">
+      <AppText size="sm" color="onInverse">
         {caption}
       </AppText>
     </View>

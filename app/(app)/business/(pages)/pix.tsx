@@ -4,7 +4,7 @@ import { PixSettingsForm } from '@/components/purchases/PixSettingsForm';
 import { Header } from '@/components/ui/Header';
 import { QueryPlaceholder } from '@/components/ui/QueryContent';
 import { Screen } from '@/components/ui/Screen';
-import { SkeletonBlock } from '@/components/ui/Skeleton';
+import { SkeletonFields, SkeletonTotal } from '@/components/ui/Skeleton';
 import { useQuery } from '@/hooks/useQuery';
 import { getData } from '@/services/api/client';
 
@@ -23,9 +23,8 @@ export default function PixSettingsScreen(): ReactElement {
         query={query}
         skeleton={
           <>
-            <SkeletonBlock className="h-36 rounded-ticket" />
-            <SkeletonBlock className="mt-6 h-[52px] rounded-control" />
-            <SkeletonBlock className="mt-6 h-[52px] rounded-control" />
+            <SkeletonTotal />
+<SkeletonFields fieldCount={2} />
           </>
         }
       />

@@ -37,7 +37,8 @@ export default function PresentScreen(): ReactElement {
       header={<Header title={t('present.title')} navigation="close" customColor={textStyle.color} />}
     >
       <ScreenStatusBar backgroundColor={backgroundColor} />
-      <View accessible className="min-h-[72px]">
+      <View className="grow justify-center gap-4">
+<View accessible className="min-h-[72px]">
         <AppText weight="semibold" numberOfLines={1} style={textStyle}>
           {voucher?.businessName}
         </AppText>
@@ -48,7 +49,7 @@ export default function PresentScreen(): ReactElement {
       <QrTicket presentation={presentation} notchColor={backgroundColor} />
       <AppText size="sm" style={textStyle}>
         {notes?.filter(Boolean).join('\n')}
-      </AppText>
+      </AppText></View>
     </Screen>
   );
 }
