@@ -84,4 +84,6 @@ export const FONT_SIZES = {
 
 export const RADII = { tile: 10, control: 14, card: 18, ticket: 22 };
 export const SCREEN_PADDING = 20;
+/** The bottom padding that lets content scroll clear of the tab bar's raised button. */
+export const TAB_BAR_CLEARANCE = 56;
 export const CARD_SHADOW = { boxShadow: '0 4px 12px rgba(0, 0, 0, 0.06)' };

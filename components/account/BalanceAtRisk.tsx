@@ -11,5 +11,11 @@ interface BalanceAtRiskProps {
 /** The vouchers that deleting an account or closing a business would cancel. */
 export function BalanceAtRisk({ label, voucherCount, balanceCents }: BalanceAtRiskProps): ReactElement {
   const { t } = useTranslation();
-  return <TotalCard label={label} cents={balanceCents} caption={t('deletion.activeVouchers', { count: voucherCount })} />;
+  return (
+    <TotalCard
+      label={label}
+      cents={balanceCents}
+      caption={t('deletion.activeVouchers', { count: voucherCount })}
+    />
+  );
 }

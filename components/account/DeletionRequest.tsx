@@ -11,7 +11,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
-import { SkeletonBlock, SkeletonRows } from '@/components/ui/Skeleton';
+import { SkeletonRows, SkeletonTotal } from '@/components/ui/Skeleton';
 import { SubmitStatus } from '@/components/ui/SubmitStatus';
 import { useStore } from '@/contexts/RuntimeContext';
 import { useConfirmedSubmit } from '@/hooks/useConfirmedSubmit';
@@ -98,7 +98,7 @@ export function DeletionRequest(): ReactElement {
         query={query}
         skeleton={
           <>
-            <SkeletonBlock className="h-28 rounded-card" />
+            <SkeletonTotal />
             <SkeletonRows rowCount={3} />
           </>
         }

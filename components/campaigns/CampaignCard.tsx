@@ -12,11 +12,18 @@ import { CampaignTile } from './CampaignTile';
 import { CampaignTotals } from './CampaignTotals';
 
 /** The redeemed amount against the outstanding one. Decorative: `CampaignTotals` gives both. */
-function RedeemedBar({ campaign: { color, redeemedCents, outstandingCents } }: { campaign: Campaign }): ReactElement {
+function RedeemedBar({
+  campaign: { color, redeemedCents, outstandingCents },
+}: {
+  campaign: Campaign;
+}): ReactElement {
   const redeemedRatio = redeemedCents / Math.max(1, redeemedCents + outstandingCents);
   return (
     <View className="h-1.5 overflow-hidden rounded-full bg-divider">
-      <View className="h-1.5 rounded-full" style={{ backgroundColor: color, width: `${100 * redeemedRatio}%` }} />
+      <View
+        className="h-1.5 rounded-full"
+        style={{ backgroundColor: color, width: `${100 * redeemedRatio}%` }}
+      />
     </View>
   );
 }

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Header } from '@/components/ui/Header';
 import { QueryPlaceholder } from '@/components/ui/QueryContent';
 import { Screen } from '@/components/ui/Screen';
-import { SkeletonBlock } from '@/components/ui/Skeleton';
+import { SkeletonFields } from '@/components/ui/Skeleton';
 import { TicketSkeleton } from '@/components/vouchers/VoucherSkeletons';
 import type { Query } from '@/hooks/useQuery';
 
@@ -20,8 +20,7 @@ export function FormPlaceholder({ title, query }: FormPlaceholderProps): ReactEl
         skeleton={
           <>
             <TicketSkeleton />
-            <SkeletonBlock className="mt-6 h-[52px] rounded-control" />
-            <SkeletonBlock className="mt-6 h-[52px] rounded-control" />
+            <SkeletonFields fieldCount={3} />
           </>
         }
       />

@@ -2,7 +2,7 @@ import { LegendList } from '@legendapp/list/react-native';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
-import { SCREEN_PADDING } from '@/constants/tokens';
+import { SCREEN_PADDING, TAB_BAR_CLEARANCE } from '@/constants/tokens';
 import { useColors } from '@/hooks/useColors';
 import type { Page, PagedQuery } from '@/hooks/usePagedList';
 import { useRefreshControl } from '@/hooks/useRefreshControl';
@@ -103,8 +103,12 @@ export function PagedList<Item extends { id: string }>({
       keyboardDismissMode="on-drag"
       style={{ flex: 1 }}
       contentContainerStyle={{
-// Centers the empty and error states.
-flexGrow: items.length === 0 ? 1 : 0, paddingLeft: SCREEN_PADDING, paddingRight: SCREEN_PADDING, paddingBottom: 56 }}
+        // Centers the empty and error states.
+        flexGrow: items.length === 0 ? 1 : 0,
+        paddingLeft: SCREEN_PADDING,
+        paddingRight: SCREEN_PADDING,
+        paddingBottom: TAB_BAR_CLEARANCE,
+      }}
       {...refreshControl}
     />
   );

@@ -3,7 +3,8 @@ import { use, useState, type PropsWithChildren, type ReactElement, type ReactNod
 import { RefreshControl, ScrollView, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { SCREEN_PADDING } from '@/constants/tokens';
+import { SCREEN_PADDING, TAB_BAR_CLEARANCE } from '@/constants/tokens';
+import { useOverflow } from '@/hooks/useOverflow';
 import { useRefreshControl } from '@/hooks/useRefreshControl';
 
 interface ScreenProps {
@@ -22,10 +23,14 @@ const CONTENT_STYLE = {
   paddingBottom: 32,
 };
 
+function useIsInTab(): boolean {
+  return use(BottomTabBarHeightContext) !== undefined;
+}
+
 /** Zero in a tab, where the tab bar already covers the home indicator. */
 function useBottomInset(): number {
   const { bottom } = useSafeAreaInsets();
-  return use(BottomTabBarHeightContext) === undefined ? bottom : 0;
+  return useIsInTab() ? 0 : bottom;
 }
 
 function Footer({ children }: PropsWithChildren): ReactElement {
@@ -34,6 +39,11 @@ function Footer({ children }: PropsWithChildren): ReactElement {
       {children}
     </View>
   );
+}
+
+/** Marks the edge where content scrolls under the footer. */
+function FooterDivider(): ReactElement {
+  return <View className="-mt-px h-px bg-divider" />;
 }
 
 /** A screen inside the safe area whose child fills it and scrolls by itself, such as a `PagedList`. */
@@ -69,15 +79,19 @@ export function Screen({
   ScreenProps & { backgroundColor?: string; onRefresh?(): Promise<unknown> }
 >): ReactElement {
   const refreshControl = useRefreshControl(onRefresh);
+  const { isOverflowing, scrollViewProps } = useOverflow();
+  const isInTab = useIsInTab();
   return (
     <ListScreen {...props}>
       <ScrollView
         tabIndex={0}
-        contentContainerStyle={CONTENT_STYLE}
+        contentContainerStyle={[CONTENT_STYLE, isInTab && { paddingBottom: TAB_BAR_CLEARANCE }]}
         refreshControl={onRefresh && <RefreshControl {...refreshControl} />}
+        {...scrollViewProps}
       >
         {children}
       </ScrollView>
+      {props.footer && isOverflowing ? <FooterDivider /> : null}
     </ListScreen>
   );
 }
@@ -86,6 +100,7 @@ export function Screen({
 export function FormScreen({ header, footer, children }: PropsWithChildren<ScreenProps>): ReactElement {
   const bottomInset = useBottomInset();
   const [footerHeight, setFooterHeight] = useState(0);
+  const { isOverflowing, scrollViewProps } = useOverflow();
   return (
     <ListScreen header={header}>
       <KeyboardAwareScrollView
@@ -95,6 +110,7 @@ export function FormScreen({ header, footer, children }: PropsWithChildren<Scree
         keyboardShouldPersistTaps="handled"
         style={{ flex: 1 }}
         contentContainerStyle={CONTENT_STYLE}
+        {...scrollViewProps}
       >
         {children}
       </KeyboardAwareScrollView>
@@ -104,6 +120,7 @@ export function FormScreen({ header, footer, children }: PropsWithChildren<Scree
             className="bg-background"
             onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
           >
+            {isOverflowing && <FooterDivider />}
             <Footer>{footer}</Footer>
           </View>
         </KeyboardStickyView>

@@ -11,7 +11,7 @@ import { Header } from '@/components/ui/Header';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { ResultSummary } from '@/components/ui/ResultSummary';
 import { Screen } from '@/components/ui/Screen';
-import { SkeletonBlock, SkeletonRows } from '@/components/ui/Skeleton';
+import { SkeletonRows, SkeletonTotal } from '@/components/ui/Skeleton';
 import { MembershipContext, useMembership } from '@/contexts/MembershipContext';
 import { useStore } from '@/contexts/RuntimeContext';
 import { useAccount } from '@/hooks/useAccount';
@@ -38,7 +38,7 @@ function OwnershipOptionsScreen({ onFinish }: { onFinish(result: OwnershipResult
         skeleton={
           <>
             <SkeletonRows rowCount={2} />
-            <SkeletonBlock className="h-28 rounded-card" />
+            <SkeletonTotal />
           </>
         }
       >

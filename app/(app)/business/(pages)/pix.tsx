@@ -24,7 +24,7 @@ export default function PixSettingsScreen(): ReactElement {
         skeleton={
           <>
             <SkeletonTotal />
-<SkeletonFields fieldCount={2} />
+            <SkeletonFields fieldCount={2} />
           </>
         }
       />

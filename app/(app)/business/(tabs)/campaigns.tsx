@@ -47,7 +47,11 @@ export default function CampaignsScreen(): ReactElement {
             icon="megaphone-outline"
             title={t(`campaigns.empty.${filter}`)}
             message={filter === 'closed' ? undefined : t('campaigns.empty.hint')}
-            action={filter === 'closed' ? undefined : { ...createAction, icon: 'add', label: t('campaigns.empty.action') }}
+            action={
+              filter === 'closed'
+                ? undefined
+                : { ...createAction, icon: 'add', label: t('campaigns.empty.action') }
+            }
           />
         }
         skeleton={FILTERS.map((key) => (

@@ -38,18 +38,19 @@ export default function PresentScreen(): ReactElement {
     >
       <ScreenStatusBar backgroundColor={backgroundColor} />
       <View className="grow justify-center gap-4">
-<View accessible className="min-h-[72px]">
-        <AppText weight="semibold" numberOfLines={1} style={textStyle}>
-          {voucher?.businessName}
-        </AppText>
-        <AppText size="3xl" weight="bold" numberOfLines={1} adjustsFontSizeToFit style={textStyle}>
-          {balanceText}
+        <View accessible className="min-h-[72px]">
+          <AppText weight="semibold" numberOfLines={1} style={textStyle}>
+            {voucher?.businessName}
+          </AppText>
+          <AppText size="3xl" weight="bold" numberOfLines={1} adjustsFontSizeToFit style={textStyle}>
+            {balanceText}
+          </AppText>
+        </View>
+        <QrTicket presentation={presentation} notchColor={backgroundColor} />
+        <AppText size="sm" style={textStyle}>
+          {notes?.filter(Boolean).join('\n')}
         </AppText>
       </View>
-      <QrTicket presentation={presentation} notchColor={backgroundColor} />
-      <AppText size="sm" style={textStyle}>
-        {notes?.filter(Boolean).join('\n')}
-      </AppText></View>
     </Screen>
   );
 }
