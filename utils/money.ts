@@ -37,14 +37,19 @@ function isOneCharacterShorter(shorterText: string, longerText: string): boolean
   );
 }
 
-/** Interprets a money field's change: one key shifts the digits, and anything else is a paste. */
-export function interpretMoneyEdit(previousText: string, nextText: string): MoneyEdit {
-  const isKeystroke =
+/** True when one key can have turned `previousText` into `nextText`. */
+export function isKeystroke(previousText: string, nextText: string): boolean {
+  return (
     // One key replaces the whole text when that is selected.
     nextText.length <= 1 ||
     isOneCharacterShorter(previousText, nextText) ||
-    isOneCharacterShorter(nextText, previousText);
-  if (isKeystroke) return limitAmount({ cents: Number(nextText.replace(/\D/g, '')) });
+    isOneCharacterShorter(nextText, previousText)
+  );
+}
+
+/** Interprets a money field's change: one key shifts the digits, and anything else is a paste. */
+export function interpretMoneyEdit(previousText: string, nextText: string): MoneyEdit {
+  if (isKeystroke(previousText, nextText)) return limitAmount({ cents: Number(nextText.replace(/\D/g, '')) });
   // A paste lands after the text unless that was selected.
   return limitAmount(
     parseMoney(nextText.startsWith(previousText) ? nextText.slice(previousText.length) : nextText),

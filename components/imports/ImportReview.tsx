@@ -13,6 +13,7 @@ import { SubmitStatus } from '@/components/ui/SubmitStatus';
 import { TotalCard } from '@/components/ui/TotalCard';
 import { useConfirm } from '@/contexts/DialogContext';
 import type { ReviewedList } from '@/hooks/imports/useBulkIssue';
+import { useBackHandler } from '@/hooks/useBackHandler';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useIsOnline } from '@/hooks/useIsOnline';
 
@@ -33,6 +34,7 @@ export function ImportReview({
   const { formatMoney, formatDate } = useFormatters();
   const confirm = useConfirm();
   const isOnline = useIsOnline();
+  useBackHandler(onBack);
   const {
     rowCount,
     existingRecipientCount,

@@ -10,6 +10,7 @@ import { Header } from '@/components/ui/Header';
 import { ResultSummary } from '@/components/ui/ResultSummary';
 import { ListScreen } from '@/components/ui/Screen';
 import { SCREEN_PADDING } from '@/constants/tokens';
+import { useBackHandler } from '@/hooks/useBackHandler';
 import type { ImportProblem } from '@/types/api';
 import { FileExample } from './FileExample';
 
@@ -40,6 +41,7 @@ export function ProblemList({
   onBack(): void;
 }): ReactElement {
   const { t } = useTranslation();
+  useBackHandler(onBack);
   const fileProblem = problems.find((problem) => problem.rowNumber === null);
   const rowProblems = fileProblem ? [] : problems;
 

@@ -1,5 +1,6 @@
 import type { ReactElement, RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import { OtpInput, type OtpInputRef } from 'react-native-otp-entry';
 import { FONT_FAMILIES, FONT_SIZES, RADII } from '@/constants/tokens';
 import { useColors } from '@/hooks/useColors';
@@ -26,6 +27,8 @@ export function CodeBoxes({ hasError, onChange, onFilled, ref }: CodeBoxesProps)
       onFilled={onFilled}
       textInputProps={{
         'aria-label': t('signIn.code.label'),
+        // The library's opacity of 0 hides the input from TalkBack.
+        style: Platform.select({ android: { opacity: 0.02, color: 'transparent' } }),
         // The library would refuse a paste that holds a space, and cut one with words around the code.
         maxLength: undefined,
         onChangeText: (text) => ref.current?.setValue(text.replace(/\D/g, '')),

@@ -8,6 +8,8 @@ import { TONES, type Tone } from './tones';
 interface BannerProps {
   /** Nothing is rendered without one. */
   message: string | undefined;
+  /** Spoken in place of a `message` that counts down. */
+  announcement?: string;
   tone?: Tone;
   icon?: IconName;
   trailing?: ReactNode;
@@ -22,11 +24,12 @@ const DEFAULT_ICONS: Record<Tone, IconName> = {
 
 export function Banner({
   message,
+  announcement = message,
   tone = 'primary',
   icon = DEFAULT_ICONS[tone],
   trailing,
 }: BannerProps): ReactElement | null {
-  useAnnouncement(message);
+  useAnnouncement(message && announcement);
   if (!message) return null;
   const { foreground, backgroundClass } = TONES[tone];
   return (

@@ -1,6 +1,6 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, ScrollView, View } from 'react-native';
+import { Keyboard, Modal, ScrollView, View } from 'react-native';
 import { SCRIM } from '@/constants/tokens';
 import { AppText } from './AppText';
 import { Button } from './Button';
@@ -23,6 +23,9 @@ export function Dialog({
   onClose,
 }: DialogContent & { onClose(isConfirmed: boolean): void }): ReactElement {
   const { t } = useTranslation();
+  // An open keyboard would cover the buttons, and the first tap on one would only close it.
+  useEffect(() => Keyboard.dismiss(), []);
+
   return (
     <Modal
       aria-label={title}
@@ -36,7 +39,7 @@ export function Dialog({
         style={{ backgroundColor: SCRIM }}
         contentContainerClassName="grow justify-center px-6 py-12"
       >
-        <View className="w-full max-w-sm gap-2.5 self-center rounded-ticket bg-surface-inverse p-6">
+        <View onAccessibilityEscape={() => onClose(false)} className="w-full max-w-sm gap-2.5 self-center rounded-ticket bg-surface-inverse p-6">
           <AppText role="heading" size="lg" weight="semibold" color="onInverse">
             {title}
           </AppText>

@@ -1,7 +1,7 @@
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '@/hooks/useFormatters';
-import { interpretMoneyEdit } from '@/utils/money';
+import { interpretMoneyEdit, isKeystroke } from '@/utils/money';
 import { TextField, type TextFieldProps } from './TextField';
 
 interface MoneyFieldProps extends Omit<TextFieldProps, 'value' | 'onChange'> {
@@ -16,9 +16,13 @@ export function MoneyField({ value, onChange, errorMessage, ...fieldProps }: Mon
   const { formatMoney } = useFormatters();
   const [editErrorMessage, setEditErrorMessage] = useState<string>();
   const text = value === null ? '' : formatMoney(value);
+  // During fast typing, a key reaches the native input before the formatted `text` has replaced this.
+  const lastTypedText = useRef('');
 
   function handleChange(nextText: string): void {
-    const edit = interpretMoneyEdit(text, nextText);
+    const previousText = isKeystroke(lastTypedText.current, nextText) ? lastTypedText.current : text;
+    lastTypedText.current = isKeystroke(previousText, nextText) ? nextText : '';
+    const edit = interpretMoneyEdit(previousText, nextText);
     setEditErrorMessage('error' in edit ? t(`errors.errorReasons.${edit.error}`) : undefined);
     if ('cents' in edit) onChange(edit.cents || null);
   }

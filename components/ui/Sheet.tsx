@@ -6,10 +6,11 @@ import {
 } from '@gorhom/bottom-sheet';
 import { use, useEffect, useRef, type PropsWithChildren, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADII } from '@/constants/tokens';
 import { MembershipContext } from '@/contexts/MembershipContext';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useBackHandler } from '@/hooks/useBackHandler';
 import { useColors } from '@/hooks/useColors';
 import { AppText } from './AppText';
@@ -18,6 +19,19 @@ import { IconButton } from './IconButton';
 interface SheetProps {
   title: string;
   onClose(): void;
+}
+
+const styles = StyleSheet.create({
+  container: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
+});
+
+/** Keeps VoiceOver in the sheet. A modal view hides only its siblings, and this one's is the navigator. */
+function ModalContainer({ children }: PropsWithChildren): ReactElement {
+  return (
+    <View accessibilityViewIsModal style={styles.container}>
+      {children}
+    </View>
+  );
 }
 
 function Backdrop(props: BottomSheetBackdropProps): ReactElement {
@@ -35,6 +49,7 @@ export function Sheet({ title, onClose, children }: PropsWithChildren<SheetProps
   const membership = use(MembershipContext);
   const sheetRef = useRef<BottomSheetModal>(null);
   useBackHandler(onClose);
+  useAnnouncement(title);
 
   useEffect(() => {
     Keyboard.dismiss();
@@ -47,7 +62,11 @@ export function Sheet({ title, onClose, children }: PropsWithChildren<SheetProps
       accessible={false}
       accessibilityRole="none"
       accessibilityLabel={null}
-      onDismiss={onClose}
+      // An unmounted sheet reports its dismissal after sliding out, which would close the next one.
+      onDismiss={() => sheetRef.current && onClose()}
+      // The sheet has no background below its content.
+      enableOverDrag={false}
+      containerComponent={ModalContainer}
       topInset={insets.top + 24}
       backdropComponent={Backdrop}
       handleComponent={null}
@@ -65,6 +84,7 @@ export function Sheet({ title, onClose, children }: PropsWithChildren<SheetProps
             role="dialog"
             aria-modal
             aria-label={title}
+            onAccessibilityEscape={onClose}
             className="gap-4 px-5 pt-2"
             style={{ paddingBottom: insets.bottom + 20 }}
           >

@@ -23,23 +23,31 @@ export function TextField({
   onChange,
   onFocus,
   onBlur,
+  selectTextOnFocus,
   style,
   ...inputProps
 }: TextFieldProps): ReactElement {
   const colors = useColors();
   const [isFocused, setIsFocused] = useState(false);
+  const [isEditing, setIsEditing] = useState(false);
   const restingBorderClass = isFocused ? 'border-text' : 'border-input-border';
   return (
     <Field label={label} hint={hint} errorMessage={errorMessage}>
       <TextInput
         aria-label={label}
-        onChangeText={onChange}
+        onChangeText={(text) => {
+          setIsEditing(true);
+          onChange(text);
+        }}
+        // Android also selects all at the focused input's next layout, and the next key would erase it.
+        selectTextOnFocus={selectTextOnFocus && !isEditing}
         onFocus={(event) => {
           setIsFocused(true);
           onFocus?.(event);
         }}
         onBlur={(event) => {
           setIsFocused(false);
+          setIsEditing(false);
           onBlur?.(event);
         }}
         placeholderTextColor={colors.textMuted}

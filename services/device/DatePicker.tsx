@@ -1,22 +1,60 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
-import type { ReactElement } from 'react';
-import { Platform } from 'react-native';
-import { THEMES } from '@/constants/tokens';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform, View } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { useColors } from '@/hooks/useColors';
 import { convertToLocalDate, parseLocalDate } from '@/utils/dates';
 import type { DatePickerProps } from '../types';
 
-/** A calendar in the form on iOS, and the system dialog on Android. */
-export function DatePicker({ value, minimumDate, locale, onPick, onDismiss }: DatePickerProps): ReactElement {
+function parseMinimumDate(minimumDate: string | undefined): Date | undefined {
+  return minimumDate === undefined ? undefined : parseLocalDate(minimumDate);
+}
+
+/** Opens the dialog once. The library's component reopens it on each render, which resets the selection. */
+function AndroidDateDialog({ value, minimumDate, onPick, onDismiss }: DatePickerProps): null {
+  const handlePick = useEffectEvent(onPick);
+  const handleDismiss = useEffectEvent(onDismiss);
+
+  useEffect(() => {
+    DateTimePickerAndroid.open({
+      mode: 'date',
+      value: parseLocalDate(value),
+      minimumDate: parseMinimumDate(minimumDate),
+      onValueChange: (_event, date) => handlePick(convertToLocalDate(date)),
+      onDismiss: () => handleDismiss(),
+    });
+    return () => void DateTimePickerAndroid.dismiss('date');
+  }, [value, minimumDate]);
+
+  return null;
+}
+
+/**
+ * A button confirms the day, because the calendar fires a change for each turn of its month and year
+ * wheels, and none for a tap on the preselected day.
+ */
+function IosCalendar({ value, minimumDate, locale, onPick }: DatePickerProps): ReactElement {
+  const { t } = useTranslation();
+  const colors = useColors();
+  // The calendar shows `minimumDate` in place of an earlier `value`, without a change event.
+  const [selectedDate, setSelectedDate] = useState(minimumDate && value < minimumDate ? minimumDate : value);
+
   return (
-    <DateTimePicker
-      mode="date"
-      display={Platform.OS === 'ios' ? 'inline' : 'default'}
-      accentColor={THEMES.light.primaryText}
-      locale={locale}
-      value={parseLocalDate(value)}
-      minimumDate={minimumDate === undefined ? undefined : parseLocalDate(minimumDate)}
-      onValueChange={(_event, date) => onPick(convertToLocalDate(date))}
-      onDismiss={onDismiss}
-    />
+    <View className="gap-2">
+      <DateTimePicker
+        mode="date"
+        display="inline"
+        accentColor={colors.primaryText}
+        locale={locale}
+        value={parseLocalDate(selectedDate)}
+        minimumDate={parseMinimumDate(minimumDate)}
+        onValueChange={(_event, date) => setSelectedDate(convertToLocalDate(date))}
+        style={{ alignSelf: 'center' }}
+      />
+      <Button isCompact variant="secondary" label={t('common.done')} onPress={() => onPick(selectedDate)} />
+    </View>
   );
 }
+
+export const DatePicker = Platform.OS === 'ios' ? IosCalendar : AndroidDateDialog;

@@ -1,4 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
 import type { Network } from '../types';
 
 export function createNetwork(apiUrl: string): Network {
@@ -6,6 +7,10 @@ export function createNetwork(apiUrl: string): Network {
     // The default is a Google URL. Any answer, a 503 too, shows that the network works.
     reachabilityUrl: `${apiUrl}/health`,
     reachabilityTest: async () => true,
+  });
+  // iOS sends no network events to a suspended app, and fails a check that was in progress.
+  AppState.addEventListener('change', (appState) => {
+    if (appState === 'active') void NetInfo.refresh();
   });
   return {
     subscribe(listener) {
