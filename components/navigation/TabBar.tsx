@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
-import { Pressable, useWindowDimensions, View } from 'react-native';
+import { Platform, Pressable, useWindowDimensions, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Icon, type IconName } from '@/components/ui/Icon';
 
@@ -16,6 +16,9 @@ interface TabBarProps extends BottomTabBarProps {
   /** A raised button in the middle, which opens a screen above the tabs. */
   centerAction?: { label: string; icon: IconName; onPress(): void };
 }
+
+/** iOS has no trait for `tab`, so VoiceOver would read one as plain text. */
+export const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 const ITEM_CLASS = 'flex-1 items-center justify-end gap-0.5 active:opacity-60';
 
@@ -52,7 +55,7 @@ export function TabBar({ state, navigation, insets, tabs, centerAction }: TabBar
     return (
       <Pressable
         key={route.key}
-        role="tab"
+        role={TAB_ROLE}
         aria-label={tab.label}
         aria-selected={isSelected}
         onPress={selectTab}
@@ -73,7 +76,7 @@ export function TabBar({ state, navigation, insets, tabs, centerAction }: TabBar
       0,
       <Pressable
         key="center-action"
-        role="tab"
+        role={TAB_ROLE}
         aria-label={centerAction.label}
         aria-selected={false}
         onPress={centerAction.onPress}

@@ -1,6 +1,7 @@
 import { BottomSheetModal } from '@gorhom/bottom-sheet';
 import { act, screen } from 'expo-router/testing-library';
 import { AccessibilityInfo, BackHandler, Keyboard } from 'react-native';
+import { TAB_ROLE } from '@/components/navigation/TabBar';
 import { advanceTime, createScenario, press, setOnline, typeText } from '../support/app';
 import { respondWithError, respondWithJson } from '../support/services';
 import { scanContent } from '../support/validate';
@@ -45,7 +46,7 @@ describe('a money field', () => {
 describe('screen readers', () => {
   test('only the focused tab announces that the phone is offline', async () => {
     const { device } = await launchAsCustomer('/wallet');
-    await press('Activity', 'tab');
+    await press('Activity', TAB_ROLE);
 
     await setOnline(device, false);
 

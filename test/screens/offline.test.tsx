@@ -1,4 +1,5 @@
 import { act, screen } from 'expo-router/testing-library';
+import { TAB_ROLE } from '@/components/navigation/TabBar';
 import { createSession, debitVoucher, findOrCreateUser } from '@/dev/fake-api/records';
 import { serializeAccount } from '@/dev/fake-api/serializers';
 import storedTables from '../fixtures/cache-format-1.json';
@@ -116,7 +117,7 @@ describe('refreshing', () => {
       'returning to the foreground',
       (_device, isReachable) => setAppState(isReachable ? 'active' : 'background'),
     ],
-    ['returning to the tab', (_device, isReachable) => press(isReachable ? 'Wallet' : 'Account', 'tab')],
+    ['returning to the tab', (_device, isReachable) => press(isReachable ? 'Wallet' : 'Account', TAB_ROLE)],
   ])('%s shows the current balance', async (_trigger, setReachable) => {
     const { state, customer, owner, device, issueVoucher, launchApp } = createScenario();
     const voucher = issueVoucher();
@@ -212,7 +213,7 @@ describe("the user's data", () => {
     const app = await launchApp('/wallet', customer);
     state.userIdsByToken.clear();
 
-    await press('Activity', 'tab');
+    await press('Activity', TAB_ROLE);
 
     expect(app.getPathname()).toBe('/sign-in');
     expect(readStoredText(device)).not.toMatch(/marina|Aurora/i);
@@ -237,7 +238,7 @@ describe("the user's data", () => {
       removeInterceptors.forEach((removeInterceptor) => removeInterceptor());
       expect(releases).toHaveLength(5);
 
-      await press('Account', 'tab');
+      await press('Account', TAB_ROLE);
       await press('Sign out');
       await press('Yes, sign out');
       const otherUser = findOrCreateUser(state, 'joao@example.com');

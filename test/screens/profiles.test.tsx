@@ -1,5 +1,6 @@
-import { act, screen } from 'expo-router/testing-library';
+import { act, screen, within } from 'expo-router/testing-library';
 import { router } from 'expo-router';
+import { TAB_ROLE } from '@/components/navigation/TabBar';
 import { createBusiness, findOrCreateUser } from '@/dev/fake-api/records';
 import { FAKE_SIGN_IN_CODE } from '@/dev/fake-api/routes/auth';
 import { advanceTime, press, setAppState, typeText } from '../support/app';
@@ -8,7 +9,8 @@ import { createTeamScenario } from '../support/team';
 const REVOKED_NOTICE = 'You are no longer on the team at Café Aurora.';
 
 function listTabs() {
-  return screen.getAllByRole('tab').map((tab) => tab.props.accessibilityLabel);
+  const tabBar = screen.UNSAFE_getByProps({ role: 'tablist' });
+  return within(tabBar).getAllByRole(TAB_ROLE).map((tab) => tab.props.accessibilityLabel);
 }
 
 /** Holds back the answer to the next `route` request, and returns a function that delivers it. */
@@ -85,7 +87,7 @@ describe('switcher', () => {
 
     await launchApp('/');
 
-    expect(screen.getByRole('tab', { name: 'Dashboard' })).toBeSelected();
+    expect(screen.getByRole(TAB_ROLE, { name: 'Dashboard' })).toBeSelected();
   });
 
   test('a business switches to the customer profile', async () => {
@@ -151,7 +153,7 @@ describe('gating', () => {
 
     await launchApp(`/business/${path}`, cashier);
 
-    expect(screen.getByRole('tab', { name: 'Dashboard' })).toBeSelected();
+    expect(screen.getByRole(TAB_ROLE, { name: 'Dashboard' })).toBeSelected();
     expect(router.canGoBack()).toBe(false);
   });
 
