@@ -46,7 +46,10 @@ export default function VerifyCodeScreen(): ReactElement {
       header={<Header />}
       footer={
         <>
-          <SubmitStatus errorMessage={rateLimitWait.describeError(verification.error)} announcement={verification.errorMessage} />
+          <SubmitStatus
+            errorMessage={rateLimitWait.describeError(verification.error)}
+            announcement={verification.errorMessage}
+          />
           <Button
             label={t('signIn.code.submit')}
             isLoading={verification.isSubmitting}

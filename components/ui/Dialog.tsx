@@ -39,7 +39,10 @@ export function Dialog({
         style={{ backgroundColor: SCRIM }}
         contentContainerClassName="grow justify-center px-6 py-12"
       >
-        <View onAccessibilityEscape={() => onClose(false)} className="w-full max-w-sm gap-2.5 self-center rounded-ticket bg-surface-inverse p-6">
+        <View
+          onAccessibilityEscape={() => onClose(false)}
+          className="w-full max-w-sm gap-2.5 self-center rounded-ticket bg-surface-inverse p-6"
+        >
           <AppText role="heading" size="lg" weight="semibold" color="onInverse">
             {title}
           </AppText>

@@ -1,9 +1,8 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, View } from 'react-native';
-import { Button } from '@/components/ui/Button';
-import { useColors } from '@/hooks/useColors';
+import { Platform, Text, TouchableOpacity, useColorScheme, View } from 'react-native';
+import { FONT_FAMILIES, FONT_SIZES, THEMES } from '@/constants/tokens';
 import { convertToLocalDate, parseLocalDate } from '@/utils/dates';
 import type { DatePickerProps } from '../types';
 
@@ -36,23 +35,30 @@ function AndroidDateDialog({ value, minimumDate, onPick, onDismiss }: DatePicker
  */
 function IosCalendar({ value, minimumDate, locale, onPick }: DatePickerProps): ReactElement {
   const { t } = useTranslation();
-  const colors = useColors();
+  const accentColor = THEMES[useColorScheme() === 'dark' ? 'dark' : 'light'].primaryText;
   // The calendar shows `minimumDate` in place of an earlier `value`, without a change event.
   const [selectedDate, setSelectedDate] = useState(minimumDate && value < minimumDate ? minimumDate : value);
 
   return (
-    <View className="gap-2">
+    <View style={{ alignSelf: 'center' }}>
       <DateTimePicker
         mode="date"
         display="inline"
-        accentColor={colors.primaryText}
+        accentColor={accentColor}
         locale={locale}
         value={parseLocalDate(selectedDate)}
         minimumDate={parseMinimumDate(minimumDate)}
         onValueChange={(_event, date) => setSelectedDate(convertToLocalDate(date))}
-        style={{ alignSelf: 'center' }}
       />
-      <Button isCompact variant="secondary" label={t('common.done')} onPress={() => onPick(selectedDate)} />
+      <TouchableOpacity
+        accessibilityRole="button"
+        onPress={() => onPick(selectedDate)}
+        style={{ alignSelf: 'flex-end', padding: 12 }}
+      >
+        <Text style={{ ...FONT_SIZES.base, fontFamily: FONT_FAMILIES.semibold, color: accentColor }}>
+          {t('common.done')}
+        </Text>
+      </TouchableOpacity>
     </View>
   );
 }

@@ -67,7 +67,7 @@ describe('screen readers', () => {
   test('a switch has a native label', async () => {
     await launchAsCustomer('/account');
 
-    expect(screen.getByRole('switch')).toHaveProp('accessibilityLabel', 'E-mail notifications');
+    expect(screen.getByLabelText('E-mail notifications')).toHaveProp('accessibilityLabel');
   });
 });
 

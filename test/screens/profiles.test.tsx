@@ -10,7 +10,9 @@ const REVOKED_NOTICE = 'You are no longer on the team at Café Aurora.';
 
 function listTabs() {
   const tabBar = screen.UNSAFE_getByProps({ role: 'tablist' });
-  return within(tabBar).getAllByRole(TAB_ROLE).map((tab) => tab.props.accessibilityLabel);
+  return within(tabBar)
+    .getAllByRole(TAB_ROLE)
+    .map((tab) => tab.props.accessibilityLabel);
 }
 
 /** Holds back the answer to the next `route` request, and returns a function that delivers it. */
