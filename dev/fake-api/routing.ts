@@ -15,6 +15,10 @@ export function requireRecord<Row>(record: Row | undefined): Row {
   return record;
 }
 
+export function filterByBusiness<Row extends { businessId: string }>(rows: Row[], member: Membership): Row[] {
+  return rows.filter(({ businessId }) => businessId === member.businessId);
+}
+
 type Method = 'get' | 'post' | 'patch' | 'delete';
 type JsonOf<Message> = Message extends { content: { 'application/json': infer Json } } ? Json : void;
 type BodyOf<Operation> = Operation extends { requestBody?: infer Body } ? JsonOf<NonNullable<Body>> : never;

@@ -16,6 +16,7 @@ test('acceptance 2: issue voucher', async ({ page }) => {
   const ticket = page.getByRole('button', { name: /^Café Aurora, Birthday treat, R\$\s50\.00/ });
   await expect(ticket.locator('> div')).toHaveCSS('background-color', 'rgb(67, 56, 202)');
   await press(page, 'Activity', 'tab');
-  await expect(page.getByText(/^Received · Today/)).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Today' })).toBeVisible();
+  await expect(page.getByText(/^Received · \d\d:\d\d$/)).toBeVisible();
   await expect(findText(page, '+R$ 50.00')).toBeVisible();
 });

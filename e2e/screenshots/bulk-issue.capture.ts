@@ -29,11 +29,11 @@ test('bulk issue from a file', async ({ page, t, capture }) => {
 
   await press(page, t('imports.issue', { count: 620 }));
   await capture('bulk-confirm');
-  const heldRoute = new Promise((resolve) => page.route(/expectedTotalCents/, resolve, { times: 1 }));
+  const pendingRoute = new Promise((resolve) => page.route(/expectedTotalCents/, resolve, { times: 1 }));
   await press(page, new RegExp(t('imports.confirm.action', { amount: 'R' })));
   await capture('bulk-issuing');
 
-  await (await heldRoute).abort();
+  await (await pendingRoute).abort();
   await findText(page, t('imports.unknown.title')).waitFor();
   await capture('bulk-unknown');
 

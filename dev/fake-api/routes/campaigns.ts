@@ -1,3 +1,4 @@
+import { filterByBusiness } from '@/dev/fake-api/routing';
 import type { Campaign, Permission } from '@/types/api';
 import { completeRules, createCampaign, getLocalDateFromToday, issueVoucher } from '../records';
 import { createPage, defineRoute, FakeRefusal, requireRecord, type FakeRequest } from '../routing';
@@ -8,16 +9,14 @@ import type { FakeState } from '../state';
 const idempotencyKeys = new WeakMap<object, string | null>();
 
 function listCampaigns({ state, requireMember }: FakeRequest, permission: Permission): Campaign[] {
-  const { businessId } = requireMember(permission);
-  return state.campaigns
-    .filter((campaign) => campaign.businessId === businessId)
-    .map((campaign) => serializeCampaign(state, campaign));
+  return filterByBusiness(state.campaigns, requireMember(permission)).map((campaign) =>
+    serializeCampaign(state, campaign),
+  );
 }
 
 function findCampaign({ state, pathParameter, requireMember }: FakeRequest): FakeState['campaigns'][number] {
-  const member = requireMember('campaigns');
   return requireRecord(
-    state.campaigns.find(({ id, businessId }) => id === pathParameter && businessId === member.businessId),
+    filterByBusiness(state.campaigns, requireMember('campaigns')).find(({ id }) => id === pathParameter),
   );
 }
 

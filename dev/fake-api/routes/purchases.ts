@@ -1,3 +1,4 @@
+import { filterByBusiness } from '@/dev/fake-api/routing';
 import type { Membership, NewPurchaseInput, Purchase } from '@/types/api';
 import { appendTransaction, findOrCreateUser, issueVoucher } from '../records';
 import { createPage, defineRoute, requireRecord, type FakeRequest } from '../routing';
@@ -22,10 +23,8 @@ function serializePurchase(state: FakeState, purchase: StoredPurchase): Purchase
 }
 
 /** Oldest first. */
-export function listPurchases(state: FakeState, { businessId }: Membership): Purchase[] {
-  return state.purchases
-    .filter((purchase) => purchase.businessId === businessId)
-    .map((purchase) => serializePurchase(state, purchase));
+export function listPurchases(state: FakeState, member: Membership): Purchase[] {
+  return filterByBusiness(state.purchases, member).map((purchase) => serializePurchase(state, purchase));
 }
 
 export function advancePurchase(
@@ -106,9 +105,8 @@ export function createPurchase(
 }
 
 function findPurchase({ state, pathParameter, requireMember }: FakeRequest): StoredPurchase {
-  const { businessId } = requireMember('purchases');
   return requireRecord(
-    state.purchases.find((row) => row.id === pathParameter && row.businessId === businessId),
+    filterByBusiness(state.purchases, requireMember('purchases')).find(({ id }) => id === pathParameter),
   );
 }
 

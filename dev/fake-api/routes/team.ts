@@ -1,3 +1,4 @@
+import { filterByBusiness } from '@/dev/fake-api/routing';
 import type { Business, Membership, TeamMember } from '@/types/api';
 import { addRepresentative, createBusiness, findOrCreateUser } from '../records';
 import { createPage, defineRoute, FakeRefusal, requireRecord, type FakeRequest } from '../routing';
@@ -22,8 +23,7 @@ function serializeMember(state: FakeState, membership: Membership): TeamMember {
 }
 
 function listTeam({ state, requireMember }: FakeRequest): Membership[] {
-  const { businessId } = requireMember('owner');
-  return state.memberships.filter((membership) => membership.businessId === businessId);
+  return filterByBusiness(state.memberships, requireMember('owner'));
 }
 
 function updateMember(request: FakeRequest, fields: Partial<Membership>): TeamMember {

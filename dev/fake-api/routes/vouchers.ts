@@ -1,3 +1,4 @@
+import { filterByBusiness } from '@/dev/fake-api/routing';
 import type { BusinessVoucherDetail, DailyTotal, Membership, Subtotal } from '@/types/api';
 import { appendTransaction, getLocalDateFromToday } from '../records';
 import { createPage, defineRoute, FakeRefusal, requireRecord, type FakeRequest } from '../routing';
@@ -12,10 +13,6 @@ import {
 } from '../serializers';
 import type { FakeState, StoredTransaction, StoredVoucher } from '../state';
 import { listPurchases } from './purchases';
-
-function filterByBusiness<Row extends { businessId: string }>(rows: Row[], member: Membership): Row[] {
-  return rows.filter(({ businessId }) => businessId === member.businessId);
-}
 
 /** True when each of `names` is absent from `query` or equals that field of `row`. */
 function matchesQuery<Row>(row: Row, query: URLSearchParams, names: (keyof Row & string)[]): boolean {
@@ -73,13 +70,6 @@ export const voucherRoutes = [
     };
   }),
 
-  defineRoute('get', '/campaigns/names', ({ state, query, requireMember }) =>
-    createPage(
-      filterByBusiness(state.campaigns, requireMember('issue')).filter(({ status }) => status !== 'draft'),
-      query,
-    ),
-  ),
-
   defineRoute('get', '/business/vouchers', ({ state, query, requireMember }) => {
     const searchText = query.get('query')?.toLowerCase() ?? '';
     const vouchers = filterByBusiness(state.vouchers, requireMember('issue'))
@@ -114,9 +104,9 @@ export const voucherRoutes = [
 
   defineRoute('get', '/business/transactions', ({ state, query, requireMember }) => {
     const member = requireMember('validate', 'issue');
-    const seesAll = member.role === 'owner' || query.has('voucherId');
+    const canListAllRows = member.role === 'owner' || query.has('voucherId');
     const rows = filterByBusiness(state.transactions, member)
-      .filter((row) => seesAll || (row.type === 'redeem' && row.actorUserId === member.userId))
+      .filter((row) => canListAllRows || (row.type === 'redeem' && row.actorUserId === member.userId))
       .filter((row) => row.localDate === (query.get('from') ?? row.localDate))
       .filter((row) => matchesQuery(row, query, ['voucherId', 'actorUserId', 'type']));
     return createPage(
