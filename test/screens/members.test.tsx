@@ -176,7 +176,7 @@ describe('invitation', () => {
   test('lists only the permissions that it grants', async () => {
     await openInvitation();
 
-    expect(screen.getByText("Scan a customer's voucher and debit it.")).toBeOnTheScreen();
+    expect(screen.getByText('Scan a customer’s voucher and debit it.')).toBeOnTheScreen();
     expect(screen.queryByText('Issue vouchers')).toBeNull();
   });
 
