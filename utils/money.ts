@@ -24,8 +24,7 @@ export function removeLastDigit(cents: number): number {
   return Math.floor(cents / 10);
 }
 
-export type MoneyEdit =
-  { cents: number } | { error: 'ambiguous_amount' | 'invalid_amount' | 'amount_too_large' };
+type MoneyEdit = { cents: number } | { error: 'ambiguous_amount' | 'invalid_amount' | 'amount_too_large' };
 
 function limitAmount(edit: MoneyEdit): MoneyEdit {
   return 'cents' in edit && edit.cents > MAX_AMOUNT_CENTS ? { error: 'amount_too_large' } : edit;

@@ -8,9 +8,9 @@ import type { Page, PagedQuery } from '@/hooks/usePagedList';
 import { useRefreshControl } from '@/hooks/useRefreshControl';
 import { Button } from './Button';
 import { RowGroupItem } from './Card';
-import { ErrorState } from './ErrorState';
+import { QueryPlaceholder } from './QueryContent';
 import { Section } from './Section';
-import { Skeleton, SkeletonRows } from './Skeleton';
+import { SkeletonRows } from './Skeleton';
 import { StaleDataBanner } from './StaleDataBanner';
 
 interface PagedListProps<Item> {
@@ -61,15 +61,6 @@ export function PagedList<Item extends { id: string }>({
     );
   }
 
-  function renderEmptyContent(): ReactElement {
-    if (query.data) return emptyState;
-    return query.error === undefined ? (
-      <Skeleton>{skeleton}</Skeleton>
-    ) : (
-      <ErrorState error={query.error} onRetry={query.refresh} />
-    );
-  }
-
   function renderFooter(): ReactElement | null {
     if (!query.data?.nextCursor) return null;
     if (query.error !== undefined)
@@ -94,7 +85,7 @@ export function PagedList<Item extends { id: string }>({
           {header}
         </View>
       }
-      ListEmptyComponent={renderEmptyContent()}
+      ListEmptyComponent={query.data ? emptyState : <QueryPlaceholder query={query} skeleton={skeleton} />}
       ListFooterComponent={renderFooter()}
       onEndReached={query.loadNextPage}
       onEndReachedThreshold={1}

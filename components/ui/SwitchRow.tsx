@@ -7,10 +7,9 @@ import { ListRow, type ListRowProps } from './ListRow';
 interface SwitchRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'icon'> {
   value: boolean;
   onChange(value: boolean): void;
-  isDisabled?: boolean;
 }
 
-export function SwitchRow({ value, onChange, isDisabled, ...rowProps }: SwitchRowProps): ReactElement {
+export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps): ReactElement {
   const colors = useColors();
   return (
     <ListRow
@@ -21,7 +20,7 @@ export function SwitchRow({ value, onChange, isDisabled, ...rowProps }: SwitchRo
           accessibilityLabel={rowProps.title}
           value={value}
           onValueChange={onChange}
-          disabled={isDisabled}
+
           trackColor={{ false: colors.inputBorder, true: colors.success }}
           ios_backgroundColor={colors.inputBorder}
           thumbColor={WHITE}
