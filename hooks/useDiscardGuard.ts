@@ -4,12 +4,19 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { DialogContent } from '@/components/ui/Dialog';
 import { useConfirm } from '@/contexts/DialogContext';
+import { useRunIfMounted } from './useRunIfMounted';
 
-/** Asks before the user leaves unsaved edits. Call `allowLeaving` before navigating after a save. */
-export function useDiscardGuard(hasUnsavedEdits: boolean, dialog?: DialogContent): { allowLeaving(): void } {
+interface DiscardGuard {
+  /** Calls `navigate` after a save, without the question. Does nothing if the user has left already. */
+  leaveScreen(navigate: () => void): void;
+}
+
+/** Asks before the user leaves unsaved edits. */
+export function useDiscardGuard(hasUnsavedEdits: boolean, dialog?: DialogContent): DiscardGuard {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const confirm = useConfirm();
+  const runIfMounted = useRunIfMounted();
   const isLeavingAllowed = useRef(false);
 
   usePreventRemove(hasUnsavedEdits, async ({ data }) => {
@@ -27,8 +34,9 @@ export function useDiscardGuard(hasUnsavedEdits: boolean, dialog?: DialogContent
   });
 
   return {
-    allowLeaving() {
+    leaveScreen(navigate) {
       isLeavingAllowed.current = true;
+      runIfMounted(navigate);
     },
   };
 }

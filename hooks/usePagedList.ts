@@ -19,39 +19,57 @@ export interface PagedQuery<Data extends Page> extends Query<Data> {
   loadNextPage(): void;
 }
 
+/** The requests in progress for one list. */
+interface ListLoad {
+  requestCount: number;
+  /** Raised by `loadNextPage`, for whichever request finishes last. */
+  minItemCount: number;
+}
+
 /** `data` is the first page's response, with the items of every loaded page. */
 export function usePagedList<Data extends Page>({
   fetchPage,
   ...options
 }: PagedListOptions<Data>): PagedQuery<Data> {
-  const isLoadingNextPage = useRef(false);
+  const { key } = options;
+  const loadsByKey = useRef(new Map<string, ListLoad>());
 
-  async function appendNextPage(api: ApiClient, list: Data): Promise<Data> {
-    if (list.nextCursor === null) return list;
-    const page = await fetchPage(api, { cursor: list.nextCursor, limit: PAGE_SIZE });
-    return { ...list, items: [...list.items, ...page.items], nextCursor: page.nextCursor };
+  /** Appends pages to `firstPages`, or to a new first page, until it has `minItemCount` items. */
+  async function loadPages(api: ApiClient, minItemCount: number, firstPages?: Data): Promise<Data> {
+    const load = loadsByKey.current.get(key) ?? { requestCount: 0, minItemCount };
+    loadsByKey.current.set(key, load);
+    load.requestCount += 1;
+    load.minItemCount = Math.max(load.minItemCount, minItemCount);
+    try {
+      let list = firstPages ?? (await fetchPage(api, { limit: PAGE_SIZE }));
+      while (list.nextCursor !== null && list.items.length < load.minItemCount) {
+        const page = await fetchPage(api, { cursor: list.nextCursor, limit: PAGE_SIZE });
+        list = { ...list, items: [...list.items, ...page.items], nextCursor: page.nextCursor };
+      }
+      return list;
+    } finally {
+      load.requestCount -= 1;
+      if (load.requestCount === 0) loadsByKey.current.delete(key);
+    }
   }
 
   const query = useQuery<Data>({
     ...options,
-    async fetch(api, cachedList) {
-      const itemCount = Math.min(cachedList?.items.length ?? 0, MAX_REFRESHED_ITEM_COUNT);
-      let list = await fetchPage(api, { limit: PAGE_SIZE });
-      while (list.nextCursor !== null && list.items.length < itemCount)
-        list = await appendNextPage(api, list);
-      return list;
-    },
+    fetch: (api, cachedList) =>
+      loadPages(api, Math.min(cachedList?.items.length ?? 0, MAX_REFRESHED_ITEM_COUNT)),
   });
 
+  /** Never appends to items that a refresh is replacing or has failed to replace: they would pass as current. */
   function loadNextPage(): void {
-    const list = query.data;
-    if (!list?.nextCursor || isLoadingNextPage.current) return;
-    isLoadingNextPage.current = true;
-    void query
-      .update((api) => appendNextPage(api, list))
-      .finally(() => {
-        isLoadingNextPage.current = false;
-      });
+    if (!query.data?.nextCursor) return;
+    const minItemCount = query.data.items.length + 1;
+    const load = loadsByKey.current.get(key);
+    if (load) {
+      load.minItemCount = Math.max(load.minItemCount, minItemCount);
+      return;
+    }
+    const isCurrent = query.error === undefined;
+    void query.update((api, cachedList) => loadPages(api, minItemCount, isCurrent ? cachedList : undefined));
   }
 
   return { ...query, loadNextPage };

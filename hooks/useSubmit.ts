@@ -16,6 +16,8 @@ export interface Submission<Input> {
   /** Never rejects, and ignores a call while one is in progress. */
   submit(input: Input): Promise<void>;
   isSubmitting: boolean;
+  /** True while the server may have carried out an attempt that it has not confirmed. */
+  isUnconfirmed: boolean;
   error: unknown;
   errorMessage: string | undefined;
   clearError(): void;
@@ -35,6 +37,7 @@ export function useSubmit<Input = void>(
   // A ref, because a second tap can arrive before the next render.
   const isLocked = useRef(false);
   const retryKey = useRef<string | null>(null);
+  const [hasRetryKey, setHasRetryKey] = useState(false);
 
   async function submit(input: Input): Promise<void> {
     if (isLocked.current) return;
@@ -55,6 +58,7 @@ export function useSubmit<Input = void>(
     } finally {
       isLocked.current = false;
       setIsSubmitting(false);
+      setHasRetryKey(retryKey.current !== null);
       // After a refusal too: it often means that the record has changed.
       store.invalidateQueries();
     }
@@ -63,6 +67,7 @@ export function useSubmit<Input = void>(
   return {
     submit,
     isSubmitting,
+    isUnconfirmed: isSubmitting || hasRetryKey,
     error,
     errorMessage: error === undefined ? undefined : getErrorMessage(t, error),
     clearError: () => setError(undefined),

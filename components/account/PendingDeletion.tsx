@@ -7,13 +7,15 @@ import { Screen } from '@/components/ui/Screen';
 import { SubmitStatus } from '@/components/ui/SubmitStatus';
 import { useDeletionWithdrawal } from '@/hooks/account/useDeletionWithdrawal';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useRunIfMounted } from '@/hooks/useRunIfMounted';
 import { navigateBack } from '@/utils/navigation';
 import { DeletionConsequences } from './DeletionConsequences';
 
 export function PendingDeletion({ erasureDueAt }: { erasureDueAt: string }): ReactElement {
   const { t } = useTranslation();
   const date = useFormatters().formatInstantDate(erasureDueAt);
-  const withdrawal = useDeletionWithdrawal(navigateBack);
+  const runIfMounted = useRunIfMounted();
+  const withdrawal = useDeletionWithdrawal(() => runIfMounted(navigateBack));
 
   return (
     <Screen

@@ -59,15 +59,14 @@ export function CampaignForm({
   const { t } = useTranslation();
   const form = useForm({ defaultValues });
   const { isDirty, errors } = form.formState;
-  const { allowLeaving } = useDiscardGuard(isDirty);
+  const { leaveScreen } = useDiscardGuard(isDirty);
   const [isActivating, setIsActivating] = useState(false);
 
   const saving = useSubmit(
     async (context, body: NewCampaignInput) => {
       setIsActivating(body.status === 'active');
       const campaign = await saveCampaign(context, body);
-      allowLeaving();
-      onSaved(campaign);
+      leaveScreen(() => onSaved(campaign));
     },
     {
       onError(error) {

@@ -12,8 +12,8 @@ import { RowGroup } from '@/components/ui/Card';
 import { MoneyField } from '@/components/ui/MoneyField';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import type { Query } from '@/hooks/useQuery';
-import type { IssuableCampaign } from '@/types/api';
-import { resolveTemplate, resolveValueCents, type IssueValues } from './issueValues';
+import type { IssuableCampaign, Purchase } from '@/types/api';
+import { createIssueValues, resolveTemplate, resolveValueCents, type IssueValues } from './issueValues';
 
 interface IssueFieldsProps {
   campaigns: Query<IssuableCampaign[]>;
@@ -33,7 +33,7 @@ function IssuePreview({ campaign }: { campaign: IssuableCampaign }): ReactElemen
 
 export function IssueFields({ campaigns, campaign }: IssueFieldsProps): ReactElement {
   const { t } = useTranslation();
-  const { control, getValues, reset } = useFormContext<IssueValues>();
+  const { control, formState, getValues, setValue, reset } = useFormContext<IssueValues>();
   const isCustomized = useWatch({ control, name: 'isCustomized' });
 
   /** Selects `source`, and starts the overrides from its settings. */
@@ -42,6 +42,17 @@ export function IssueFields({ campaigns, campaign }: IssueFieldsProps): ReactEle
       { ...getValues(), ...convertToTemplateValues(source), campaignId: source.id, ...changes },
       { keepDefaultValues: true },
     );
+  }
+
+  /** Takes the purchase's customer and amount, unless the issuer has entered their own. */
+  function linkPurchase(purchase: Purchase | null): void {
+    const options = { shouldDirty: true, shouldValidate: formState.isSubmitted };
+    setValue('purchaseId', purchase?.id ?? null, options);
+    if (!purchase) return;
+    const { customer, valueCents } = getValues();
+    const suggestedValues = createIssueValues({}, purchase);
+    if (customer.text === '' && !customer.match) setValue('customer', suggestedValues.customer, options);
+    if (valueCents === 'default') setValue('valueCents', suggestedValues.valueCents, options);
   }
 
   return (
@@ -87,7 +98,7 @@ export function IssueFields({ campaigns, campaign }: IssueFieldsProps): ReactEle
         render={({ field, fieldState }) => (
           <PurchaseLinkField
             purchaseId={field.value}
-            onChange={field.onChange}
+            onChange={linkPurchase}
             errorMessage={fieldState.error?.message}
           />
         )}

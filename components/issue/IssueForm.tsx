@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { FormProvider, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
@@ -29,8 +29,8 @@ export function IssueForm({ campaigns, defaultValues }: IssueFormProps): ReactEl
   const { t } = useTranslation();
   const form = useForm({ defaultValues });
   const { isDirty, errors } = form.formState;
-  const { allowLeaving } = useDiscardGuard(isDirty);
   const [draft, setDraft] = useState<IssueDraft | null>(null);
+  const [issuedVoucherId, setIssuedVoucherId] = useState<string | null>(null);
   const campaignId = useWatch({ control: form.control, name: 'campaignId' });
   const campaign = findSelectedCampaign(campaigns.data, campaignId);
 
@@ -39,8 +39,7 @@ export function IssueForm({ campaigns, defaultValues }: IssueFormProps): ReactEl
       const params = { header: { 'idempotency-key': idempotencyKey } };
       const voucher = await api.POST('/vouchers', { body, params }).then(getData);
       setDraft(null);
-      allowLeaving();
-      router.replace(`/business/vouchers/${voucher.id}?isNew=true`);
+      setIssuedVoucherId(voucher.id);
     },
     {
       onError(error) {
@@ -56,13 +55,20 @@ export function IssueForm({ campaigns, defaultValues }: IssueFormProps): ReactEl
       },
     },
   );
+  useDiscardGuard(
+    issuedVoucherId === null && (isDirty || submission.isUnconfirmed),
+    submission.isUnconfirmed ? t('issue.leaveUnconfirmed', { returnObjects: true }) : undefined,
+  );
+  useEffect(() => {
+    if (issuedVoucherId !== null) router.replace(`/business/vouchers/${issuedVoucherId}?isNew=true`);
+  }, [issuedVoucherId]);
 
   const openConfirmation = form.handleSubmit((values) => {
     submission.clearError();
     if (campaign) setDraft(createIssueDraft(values, campaign));
   }, submission.clearError);
 
-  if (campaigns.data?.length === 0 && !isDirty && !draft) {
+  if (campaigns.data?.length === 0 && !isDirty && !draft && issuedVoucherId === null) {
     return (
       <Screen header={<Header title={t('issue.title')} navigation="close" />}>
         <NoIssuableCampaign />
@@ -95,7 +101,7 @@ export function IssueForm({ campaigns, defaultValues }: IssueFormProps): ReactEl
             {!draft && <SubmitStatus errorMessage={submission.errorMessage ?? validationMessage} />}
             <Button
               label={t('issue.review')}
-              isLoading={submission.isSubmitting}
+              isLoading={submission.isSubmitting || issuedVoucherId !== null}
               onPress={openConfirmation}
             />
           </>

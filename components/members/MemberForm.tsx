@@ -23,14 +23,11 @@ export function MemberForm({ member }: { member?: TeamMember }): ReactElement {
     defaultValues: { email: '', permissions: ['validate'] },
     resetOptions: { keepDirtyValues: true },
   });
-  const { allowLeaving } = useDiscardGuard(form.formState.isDirty);
+  const { leaveScreen } = useDiscardGuard(form.formState.isDirty);
   const isOnTeam = member !== undefined && member.status !== 'revoked';
   const invitationLabel = member ? t('members.invite.again') : t('members.invite.submit');
 
-  function closeEditor(): void {
-    allowLeaving();
-    navigateBack();
-  }
+  const closeEditor = (): void => leaveScreen(navigateBack);
 
   const saving = useFormSubmit(form, async ({ api }, { email, permissions }) => {
     if (isOnTeam)

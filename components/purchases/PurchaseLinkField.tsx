@@ -17,7 +17,7 @@ import { describePayment, getPaymentKind, getPurchaseBadge, PAYMENT_ICONS } from
 
 interface PurchaseLinkFieldProps {
   purchaseId: string | null;
-  onChange(purchaseId: string | null): void;
+  onChange(purchase: Purchase | null): void;
   errorMessage?: string;
 }
 
@@ -38,7 +38,7 @@ export function PurchaseLinkField({
 
   function selectPurchase(purchase: Purchase): void {
     cachePurchase(purchase);
-    onChange(purchase.id);
+    onChange(purchase);
     setIsOpen(false);
   }
 

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useConfirm } from '@/contexts/DialogContext';
 import type { Query } from '@/hooks/useQuery';
+import { useRunIfMounted } from '@/hooks/useRunIfMounted';
 import { useSubmit } from '@/hooks/useSubmit';
 import { getData } from '@/services/api/client';
 import type { Campaign } from '@/types/api';
@@ -19,13 +20,14 @@ export interface CampaignActions {
 export function useCampaignActions(id: string, query: Query<Campaign>): CampaignActions {
   const { t } = useTranslation();
   const confirm = useConfirm();
+  const runIfMounted = useRunIfMounted();
   const params = { path: { id } };
 
   const { submit, isSubmitting, errorMessage } = useSubmit(
     async ({ api }, status: 'active' | 'closed' | 'deleted') => {
       if (status === 'deleted') {
         await api.DELETE('/campaigns/{id}', { params });
-        return navigateBack();
+        return runIfMounted(navigateBack);
       }
       const campaign = await api.PATCH('/campaigns/{id}', { params, body: { status } }).then(getData);
       await query.update(async () => campaign);

@@ -27,12 +27,15 @@ export function usePresentation(voucherId: string): Presentation {
   const isScreenActive = useIsScreenActive();
   const cachedVoucher = useVoucherDetail(voucherId).data;
   // Unlike the cached detail it holds the code, so it stays in memory.
-  const liveVoucher = useQuery({
+  const liveQuery = useQuery({
     key: `presented-voucher:${voucherId}`,
     pollIntervalMs: POLL_INTERVAL_MS,
     isEnabled: isOnline,
     fetch: (api) => api.GET('/vouchers/{id}', { params: { path: { id: voucherId } } }).then(getData),
-  }).data;
+  });
+  // What an earlier presentation left in memory can be older than the cached detail.
+  const [initialUpdatedAt] = useState(liveQuery.updatedAt);
+  const liveVoucher = liveQuery.updatedAt === initialUpdatedAt ? undefined : liveQuery.data;
 
   const [presentedAt, setPresentedAt] = useState<number | null>(null);
   const debit = liveVoucher?.transactions.find(

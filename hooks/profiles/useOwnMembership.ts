@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import type { DialogContent } from '@/components/ui/Dialog';
 import { useStore } from '@/contexts/RuntimeContext';
 import { useConfirmedSubmit } from '@/hooks/useConfirmedSubmit';
+import { useRunIfMounted } from '@/hooks/useRunIfMounted';
 import { useSubmit, type Submission } from '@/hooks/useSubmit';
 import { getData } from '@/services/api/client';
 import type { Store } from '@/store/createStore';
@@ -19,19 +20,21 @@ function storeMembership(store: Store, membership: Membership): void {
 export function useAcceptInvitation({ id }: Membership): Submission<{ displayName: string }> {
   const store = useStore();
   const switchProfile = useSwitchProfile();
+  const runIfMounted = useRunIfMounted();
   return useSubmit(async ({ api }, { displayName }) => {
     if (displayName) await api.PATCH('/me', { body: { displayName } });
     const membership = await api
       .POST('/invitations/{membershipId}/accept', { params: { path: { membershipId: id } } })
       .then(getData);
     storeMembership(store, membership);
-    switchProfile(membership.businessId);
+    runIfMounted(() => switchProfile(membership.businessId));
   });
 }
 
 export function useDeclineInvitation({ id, businessName }: Membership): Submission<void> {
   const { t } = useTranslation();
   const store = useStore();
+  const runIfMounted = useRunIfMounted();
   const getDialog = (): DialogContent => ({
     title: t('profiles.decline.title'),
     message: t('profiles.decline.message', { businessName }),
@@ -42,7 +45,7 @@ export function useDeclineInvitation({ id, businessName }: Membership): Submissi
     const membership = await api
       .POST('/invitations/{membershipId}/decline', { params: { path: { membershipId: id } } })
       .then(getData);
-    navigateBack();
+    runIfMounted(navigateBack);
     storeMembership(store, membership);
   });
 }

@@ -22,6 +22,20 @@ test('the countdown starts at the lifetime that the server gave', async () => {
   expect(screen.getByText('New code in 42 s')).toBeOnTheScreen();
 });
 
+test('a second presentation does not show the balance that the first one saw', async () => {
+  const { device, debit } = await presentVoucher();
+  await press('Close');
+  debit(2000);
+  await setAppState('background');
+  await setAppState('active');
+  await press(/^Café Aurora/);
+  await setOnline(device, false);
+
+  await press('Use voucher');
+
+  expect(screen.getByText('R$ 30.00')).toBeOnTheScreen();
+});
+
 test('a tick of the countdown re-renders nothing else', async () => {
   await presentVoucher();
   const titleProps = screen.getByText('Café Aurora').props;

@@ -195,4 +195,27 @@ describe('Purchases on other screens', () => {
 
     expect(state.vouchers).toMatchObject([{ purchaseId: purchase.id }]);
   });
+
+  async function pickPurchase(typedValue) {
+    const { owner, addPurchase, launchApp } = createSaleScenario();
+    addPurchase();
+    await launchApp('/business/issue', owner);
+    if (typedValue) await typeText('Value', typedValue);
+    await press('Linked purchase (optional): None');
+    await press(/100\.00/, 'radio');
+  }
+
+  test("a picked purchase gives the voucher its customer and amount in place of the campaign's", async () => {
+    await pickPurchase();
+
+    await press('Review');
+
+    expect(screen.getByRole('button', { name: 'Issue R$ 100.00' })).toBeOnTheScreen();
+  });
+
+  test('a picked purchase leaves a typed value', async () => {
+    await pickPurchase('75');
+
+    expect(screen.getByLabelText('Value')).toHaveDisplayValue(/75.00/);
+  });
 });

@@ -130,6 +130,16 @@ describe('the scanner', () => {
     expect(screen.getByText('Nothing was debited.')).toBeOnTheScreen();
   });
 
+  test('scanning the QR code that was just debited says that its debit stands', async () => {
+    const { token } = await scanVoucher();
+    await debitTwentyReais();
+    await press('Scan next');
+
+    await scanContent(token);
+
+    expect(screen.getByText(/that debit stands/)).toBeOnTheScreen();
+  });
+
   test('another kind of QR code is named and not sent', async () => {
     const { owner, device, launchApp } = createScenario();
     await launchApp('/business/validate', owner);

@@ -19,6 +19,12 @@ export const issue = defineResources(
       submit: 'Issue {{amount}}',
       outcomeUnknown: 'The voucher may have been issued. Trying again here will not issue a second one.',
     },
+    leaveUnconfirmed: {
+      title: 'Leave without the confirmation?',
+      message: 'The voucher may have been issued. Check Vouchers before you issue it again.',
+      confirmLabel: 'Leave',
+      cancelLabel: 'Stay',
+    },
     errorReasons: { expired_at_issue: 'The last valid day has already passed.' },
     customer: {
       label: 'Customer',
@@ -49,6 +55,12 @@ export const issue = defineResources(
       linked: 'Vinculada',
       submit: 'Emitir {{amount}}',
       outcomeUnknown: 'O vale pode ter sido emitido. Tentar de novo aqui não emite outro.',
+    },
+    leaveUnconfirmed: {
+      title: 'Sair sem a confirmação?',
+      message: 'O vale pode ter sido emitido. Confira em Vales antes de emitir de novo.',
+      confirmLabel: 'Sair',
+      cancelLabel: 'Ficar',
     },
     errorReasons: { expired_at_issue: 'O último dia de validade já passou.' },
     customer: {

@@ -49,7 +49,12 @@ export const validate = defineResources(
       undo: 'Undo debit',
       scanNext: 'Scan next',
     },
-    refusal: { message: 'Nothing was debited.', scanAgain: 'Scan again' },
+    refusal: {
+      message: 'Nothing was debited.',
+      tokenMessage:
+        'Nothing was debited this time. If this QR code already gave you a receipt, that debit stands.',
+      scanAgain: 'Scan again',
+    },
     unknown: {
       title: 'Checking the debit',
       message:
@@ -115,7 +120,12 @@ export const validate = defineResources(
       undo: 'Estornar débito',
       scanNext: 'Ler o próximo',
     },
-    refusal: { message: 'Nada foi debitado.', scanAgain: 'Ler de novo' },
+    refusal: {
+      message: 'Nada foi debitado.',
+      tokenMessage:
+        'Nada foi debitado desta vez. Se este QR code já gerou um comprovante, aquele débito continua valendo.',
+      scanAgain: 'Ler de novo',
+    },
     unknown: {
       title: 'Conferindo o débito',
       message:

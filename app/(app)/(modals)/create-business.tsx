@@ -25,14 +25,13 @@ export default function CreateBusinessScreen(): ReactElement {
   const form = useForm<NewBusinessValues>({
     defaultValues: { name: '', taxId: '', timezone: getDefaultTimezone(deviceTimezone), displayName: '' },
   });
-  const { allowLeaving } = useDiscardGuard(form.formState.isDirty);
+  const { leaveScreen } = useDiscardGuard(form.formState.isDirty);
   const createBusiness = useCreateBusiness();
   const switchProfile = useSwitchProfile();
 
   const creation = useFormSubmit(form, async ({ api }, values) => {
     const businessId = await createBusiness(api, values);
-    allowLeaving();
-    switchProfile(businessId);
+    leaveScreen(() => switchProfile(businessId));
   });
 
   return (

@@ -24,14 +24,13 @@ export default function PersonalDetailsScreen(): ReactElement {
   const { control, handleSubmit, setFocus, formState } = useForm({
     defaultValues: { displayName: user?.displayName ?? '', phone: formatPhone(user?.phone ?? '') },
   });
-  const { allowLeaving } = useDiscardGuard(formState.isDirty);
+  const { leaveScreen } = useDiscardGuard(formState.isDirty);
 
   const saving = useSubmit(
     async ({ api }, { displayName, phone }: { displayName: string; phone: string }) => {
       const body = { displayName, phone: phone.trim() || null };
       store.setAccount(await api.PATCH('/me', { body }).then(getData));
-      allowLeaving();
-      navigateBack();
+      leaveScreen(navigateBack);
     },
   );
   const saveDetails = handleSubmit((values) => saving.submit(values));

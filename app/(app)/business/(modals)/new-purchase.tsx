@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { Controller, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { validateCustomerEntry, type CustomerEntry } from '@/components/customers/customerEntry';
@@ -13,6 +13,7 @@ import {
   type PurchaseFormValues,
 } from '@/components/purchases/purchaseForm';
 import { Button } from '@/components/ui/Button';
+import { FooterNote } from '@/components/ui/FooterNote';
 import { Header } from '@/components/ui/Header';
 import { MoneyField } from '@/components/ui/MoneyField';
 import { FormScreen } from '@/components/ui/Screen';
@@ -23,6 +24,7 @@ import { findSelectedCampaign, useIssuableCampaigns } from '@/hooks/campaigns/us
 import { usePaymentOptions } from '@/hooks/purchases/usePaymentOptions';
 import { useCachePurchase } from '@/hooks/purchases/usePurchase';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { useIsOnline } from '@/hooks/useIsOnline';
 import { useSubmit } from '@/hooks/useSubmit';
 import { getData } from '@/services/api/client';
 import { hasErrorCode } from '@/services/api/errors';
@@ -36,6 +38,7 @@ const EMAIL_FIELDS: Record<string, 'customer' | 'recipientEmail' | undefined> = 
 
 export default function NewPurchaseScreen(): ReactElement {
   const { t } = useTranslation();
+  const isOnline = useIsOnline();
   const canIssue = useHasPermission('issue');
   const options = usePaymentOptions();
   const campaigns = useIssuableCampaigns({ isEnabled: canIssue });
@@ -45,7 +48,7 @@ export default function NewPurchaseScreen(): ReactElement {
   });
   const values = useWatch({ control, compute: (formValues: PurchaseFormValues) => formValues });
   const campaign = findSelectedCampaign(campaigns.data, values.campaignId);
-  const { allowLeaving } = useDiscardGuard(formState.isDirty);
+  const [createdPurchaseId, setCreatedPurchaseId] = useState<string | null>(null);
 
   const creation = useSubmit(
     async ({ api, idempotencyKey }, formValues: PurchaseFormValues) => {
@@ -56,8 +59,7 @@ export default function NewPurchaseScreen(): ReactElement {
       const params = { header: { 'idempotency-key': idempotencyKey } };
       const purchase = await api.POST('/purchases', { params, body }).then(getData);
       cachePurchase(purchase);
-      allowLeaving();
-      router.replace(`/business/purchases/${purchase.id}`);
+      setCreatedPurchaseId(purchase.id);
     },
     {
       onError(error) {
@@ -67,6 +69,13 @@ export default function NewPurchaseScreen(): ReactElement {
       },
     },
   );
+  useDiscardGuard(
+    createdPurchaseId === null && formState.isDirty,
+    creation.isUnconfirmed ? t('purchases.form.leaveUnconfirmed', { returnObjects: true }) : undefined,
+  );
+  useEffect(() => {
+    if (createdPurchaseId !== null) router.replace(`/business/purchases/${createdPurchaseId}`);
+  }, [createdPurchaseId]);
 
   function validateCustomer(
     entry: CustomerEntry,
@@ -86,9 +95,13 @@ export default function NewPurchaseScreen(): ReactElement {
       footer={
         <>
           <SubmitStatus errorMessage={errorMessage} />
+          {hasErrorCode(creation.error, 'offline') && (
+            <FooterNote>{t('purchases.form.outcomeUnknown')}</FooterNote>
+          )}
           <Button
             label={t(`purchases.form.${getSubmitAction(values, options?.isPixAvailable ?? false)}`)}
-            isLoading={creation.isSubmitting}
+            isDisabled={!isOnline}
+            isLoading={creation.isSubmitting || createdPurchaseId !== null}
             onPress={handleSubmit(creation.submit)}
           />
         </>

@@ -19,6 +19,11 @@ export default function ValidateScreen(): ReactElement {
   const permission = useCameraPermission();
   const [isTorchOn, setIsTorchOn] = useState(false);
 
+  /** Ignores the late answer to a step that the cashier has left: the screen may show another customer by then. */
+  function changeStep(nextStep: Step): void {
+    setStep((currentStep) => (currentStep === step ? nextStep : currentStep));
+  }
+
   function renderStep(): ReactElement {
     switch (step.name) {
       case 'scan':
@@ -27,19 +32,19 @@ export default function ValidateScreen(): ReactElement {
             permission={permission}
             isTorchOn={isTorchOn}
             onToggleTorch={() => setIsTorchOn(!isTorchOn)}
-            onStepChange={setStep}
+            onStepChange={changeStep}
           />
         );
       case 'code':
-        return <CodeStep onStepChange={setStep} />;
+        return <CodeStep onStepChange={changeStep} />;
       case 'amount':
-        return <AmountStep credential={step.credential} voucher={step.voucher} onStepChange={setStep} />;
+        return <AmountStep credential={step.credential} voucher={step.voucher} onStepChange={changeStep} />;
       case 'receipt':
-        return <ReceiptStep receipt={step.receipt} onStepChange={setStep} />;
+        return <ReceiptStep receipt={step.receipt} onStepChange={changeStep} />;
       case 'refusal':
-        return <RefusalStep error={step.error} onStepChange={setStep} />;
+        return <RefusalStep error={step.error} onStepChange={changeStep} />;
       case 'unknown':
-        return <UnknownOutcomeStep debit={step.debit} onStepChange={setStep} />;
+        return <UnknownOutcomeStep debit={step.debit} onStepChange={changeStep} />;
     }
   }
 
