@@ -3,6 +3,7 @@ import type { ApiClient } from '@/services/api/client';
 import { useQuery, type Query, type QueryOptions } from './useQuery';
 
 const PAGE_SIZE = 50;
+const MAX_PAGE_SIZE = 100;
 /** A refresh reloads the pages that the user had scrolled through, up to this many items. */
 const MAX_REFRESHED_ITEM_COUNT = 500;
 
@@ -11,8 +12,13 @@ export interface Page<Item = unknown> {
   nextCursor: string | null;
 }
 
+interface PageQuery {
+  cursor?: string;
+  limit: number;
+}
+
 interface PagedListOptions<Data extends Page> extends Omit<QueryOptions<Data>, 'fetch'> {
-  fetchPage(api: ApiClient, pageQuery: { cursor?: string; limit: number }): Promise<Data>;
+  fetchPage(api: ApiClient, pageQuery: PageQuery): Promise<Data>;
 }
 
 export interface PagedQuery<Data extends Page> extends Query<Data> {
@@ -73,4 +79,13 @@ export function usePagedList<Data extends Page>({
   }
 
   return { ...query, loadNextPage };
+}
+
+/** For a short list that a screen needs whole, in a plain `useQuery`. */
+export async function fetchAllPages<Item>(
+  fetchPage: (pageQuery: PageQuery) => Promise<Page<Item>>,
+  cursor?: string,
+): Promise<Item[]> {
+  const { items, nextCursor } = await fetchPage({ cursor, limit: MAX_PAGE_SIZE });
+  return nextCursor === null ? items : [...items, ...(await fetchAllPages(fetchPage, nextCursor))];
 }

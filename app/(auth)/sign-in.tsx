@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { Controller, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -8,13 +8,13 @@ import { ScreenStatusBar } from '@/components/navigation/ScreenStatusBar';
 import { SignInHero } from '@/components/sign-in/SignInHero';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
+import { EmailField } from '@/components/ui/EmailField';
 import { FormScreen } from '@/components/ui/Screen';
 import { SubmitStatus } from '@/components/ui/SubmitStatus';
-import { EMAIL_INPUT_PROPS, TextField } from '@/components/ui/TextField';
 import { THEMES } from '@/constants/tokens';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useSubmit } from '@/hooks/useSubmit';
-import { isPlausibleEmail, normalizeEmail } from '@/utils/email';
+import { normalizeEmail } from '@/utils/email';
 
 export default function SignInScreen(): ReactElement {
   const { t } = useTranslation();
@@ -49,22 +49,14 @@ export default function SignInScreen(): ReactElement {
           {t('signIn.introduction')}
         </AppText>
       </View>
-      <Controller
+      <EmailField
         control={control}
         name="email"
-        rules={{ validate: (email) => isPlausibleEmail(email) || t('errors.errorReasons.invalid_email') }}
-        render={({ field, fieldState }) => (
-          <TextField
-            {...field}
-            {...EMAIL_INPUT_PROPS}
-            label={t('signIn.email')}
-            placeholder={t('signIn.emailPlaceholder')}
-            errorMessage={fieldState.error?.message}
-            autoComplete="email"
-            enterKeyHint="send"
-            onSubmitEditing={() => requestCode()}
-          />
-        )}
+        label={t('signIn.email')}
+        placeholder={t('signIn.emailPlaceholder')}
+        autoComplete="email"
+        enterKeyHint="send"
+        onSubmitEditing={() => requestCode()}
       />
     </FormScreen>
   );

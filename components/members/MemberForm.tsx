@@ -2,14 +2,14 @@ import type { ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
+import { EmailField } from '@/components/ui/EmailField';
 import { Header } from '@/components/ui/Header';
 import { FormScreen } from '@/components/ui/Screen';
 import { SubmitStatus } from '@/components/ui/SubmitStatus';
-import { EMAIL_INPUT_PROPS, TextField } from '@/components/ui/TextField';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useFormSubmit } from '@/hooks/useFormSubmit';
 import type { NewInvitationInput, TeamMember } from '@/types/api';
-import { isPlausibleEmail, normalizeEmail } from '@/utils/email';
+import { normalizeEmail } from '@/utils/email';
 import { navigateBack } from '@/utils/navigation';
 import { MemberActions } from './MemberActions';
 import { MemberSummary } from './MemberSummary';
@@ -53,21 +53,12 @@ export function MemberForm({ member }: { member?: TeamMember }): ReactElement {
       {member ? (
         <MemberSummary member={member} />
       ) : (
-        <Controller
+        <EmailField
           control={form.control}
           name="email"
-          rules={{ validate: (email) => isPlausibleEmail(email) || t('errors.errorReasons.invalid_email') }}
-          render={({ field, fieldState }) => (
-            <TextField
-              {...field}
-              {...EMAIL_INPUT_PROPS}
-              label={t('members.invite.email')}
-              placeholder={t('members.invite.emailPlaceholder')}
-              hint={t('members.invite.emailHint')}
-              errorMessage={fieldState.error?.message}
-              autoComplete="off"
-            />
-          )}
+          label={t('members.invite.email')}
+          placeholder={t('members.invite.emailPlaceholder')}
+          hint={t('members.invite.emailHint')}
         />
       )}
       <Controller

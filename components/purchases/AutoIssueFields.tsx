@@ -3,17 +3,16 @@ import { Controller, useController, useWatch, type Control } from 'react-hook-fo
 import { useTranslation } from 'react-i18next';
 import { CampaignField } from '@/components/campaigns/CampaignField';
 import { RowGroup } from '@/components/ui/Card';
+import { EmailField } from '@/components/ui/EmailField';
 import { MoneyField } from '@/components/ui/MoneyField';
 import { SwitchRow } from '@/components/ui/SwitchRow';
-import { EMAIL_INPUT_PROPS, TextField } from '@/components/ui/TextField';
 import { useFormatters } from '@/hooks/useFormatters';
 import type { Query } from '@/hooks/useQuery';
 import type { IssuableCampaign } from '@/types/api';
-import { isPlausibleEmail } from '@/utils/email';
-import type { PurchaseFormValues } from './purchaseForm';
+import type { PurchaseValues } from './purchaseValues';
 
 interface AutoIssueFieldsProps {
-  control: Control<PurchaseFormValues>;
+  control: Control<PurchaseValues>;
   campaigns: Query<IssuableCampaign[]>;
   campaign: IssuableCampaign | undefined;
 }
@@ -47,20 +46,7 @@ export function AutoIssueFields({ control, campaigns, campaign }: AutoIssueField
         )}
       </RowGroup>
       {hasAutoIssue.value && isGift.value && (
-        <Controller
-          control={control}
-          name="recipientEmail"
-          rules={{ validate: (email) => isPlausibleEmail(email) || t('errors.errorReasons.invalid_email') }}
-          render={({ field, fieldState }) => (
-            <TextField
-              {...field}
-              {...EMAIL_INPUT_PROPS}
-              label={t('purchases.form.recipient')}
-              errorMessage={fieldState.error?.message}
-              autoComplete="off"
-            />
-          )}
-        />
+        <EmailField control={control} name="recipientEmail" label={t('purchases.form.recipient')} />
       )}
       {hasAutoIssue.value && (
         <>

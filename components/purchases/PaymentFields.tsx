@@ -11,12 +11,12 @@ import { SwitchRow } from '@/components/ui/SwitchRow';
 import { useHasPermission } from '@/contexts/MembershipContext';
 import type { PaymentOptions, TenderType } from '@/types/api';
 import { PixKeyPrompt } from './PixKeyPrompt';
-import type { PurchaseFormValues } from './purchaseForm';
+import type { PurchaseValues } from './purchaseValues';
 
 const TENDER_TYPES: TenderType[] = ['pix', 'card', 'cash'];
 
 interface PaymentFieldsProps {
-  control: Control<PurchaseFormValues>;
+  control: Control<PurchaseValues>;
   /** While they load, every method is offered, and the server refuses one that is unavailable. */
   options: PaymentOptions | undefined;
 }

@@ -2,8 +2,8 @@ import { screen } from 'expo-router/testing-library';
 import { Switch } from 'react-native';
 import { addRepresentative } from '@/dev/fake-api/records';
 import { advanceTime, createScenario, press, setOnline, typeText } from '../support/app';
+import { setSwitch } from '../support/forms';
 import { neverRespond, respondWithError, respondWithJson } from '../support/services';
-import { setSwitch } from '../support/team';
 
 jest.mock('expo-constants', () => {
   const constants = jest.requireActual('expo-constants');

@@ -1,8 +1,9 @@
 import { screen } from 'expo-router/testing-library';
 import { addRepresentative, findOrCreateUser } from '@/dev/fake-api/records';
 import { press, setOnline, typeText } from '../support/app';
+import { setSwitch } from '../support/forms';
 import { respondWithError } from '../support/services';
-import { createTeamScenario, setSwitch } from '../support/team';
+import { createTeamScenario } from '../support/team';
 
 async function openMembers(membershipFields) {
   const scenario = createTeamScenario(membershipFields);

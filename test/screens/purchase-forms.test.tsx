@@ -1,19 +1,15 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { screen } from 'expo-router/testing-library';
 import { findOrCreateUser } from '@/dev/fake-api/records';
-import { advanceTime, press, setOnline, typeText } from '../support/app';
-import { createSaleScenario } from '../support/purchases';
+import { press, setOnline, typeText } from '../support/app';
+import { setSwitch } from '../support/forms';
+import { createPurchaseScenario } from '../support/purchases';
 import { respondWithError, respondWithJson } from '../support/services';
 
 const PIX_SETTINGS = { pixKey: 'pix@example.com', pixKeyType: 'email', pixCity: 'Recife' };
 const EMPTY_PIX_SETTINGS = { pixKey: null, pixKeyType: null, pixCity: null };
 
-async function setSwitch(label, value) {
-  fireEvent(screen.getByLabelText(label), 'valueChange', value);
-  await advanceTime(0);
-}
-
 describe('New purchase', () => {
-  async function fillSale(scenario, member = scenario.owner) {
+  async function fillPurchaseForm(scenario, member = scenario.owner) {
     const app = await scenario.launchApp('/business/new-purchase', member);
     await typeText('Amount', '100,00');
     await typeText(/^Customer/, 'marina@example.com');
@@ -28,9 +24,9 @@ describe('New purchase', () => {
   }
 
   test('a link purchase opens on its QR code', async () => {
-    const scenario = createSaleScenario();
+    const scenario = createPurchaseScenario();
     offerLinks(scenario.device);
-    await fillSale(scenario);
+    await fillPurchaseForm(scenario);
 
     await press(/Payment link/, 'radio');
     await press('Create payment link');
@@ -42,21 +38,21 @@ describe('New purchase', () => {
   });
 
   test('without a provider, the link option cannot be chosen and says why', async () => {
-    await fillSale(createSaleScenario());
+    await fillPurchaseForm(createPurchaseScenario());
 
     expect(screen.queryByRole('radio', { name: /Payment link/ })).toBeNull();
     expect(screen.getByText('Not available: no payment provider is connected')).toBeOnTheScreen();
   });
 
   test('a retry after a provider failure repeats the idempotency key', async () => {
-    const scenario = createSaleScenario();
+    const scenario = createPurchaseScenario();
     const keys = [];
     offerLinks(scenario.device);
     scenario.device.intercept('POST /purchases', (request) => {
       keys.push(request.headers.get('idempotency-key'));
       return respondWithError('service_unavailable', { reason: 'payment_provider_failed' })();
     });
-    await fillSale(scenario);
+    await fillPurchaseForm(scenario);
     await press(/Payment link/, 'radio');
 
     await press('Create payment link');
@@ -67,8 +63,8 @@ describe('New purchase', () => {
   });
 
   test('the owner records and confirms a gift in one step', async () => {
-    const scenario = createSaleScenario();
-    await fillSale(scenario);
+    const scenario = createPurchaseScenario();
+    await fillPurchaseForm(scenario);
 
     await setSwitch('Already received', true);
     await setSwitch('It is a gift', true);
@@ -80,8 +76,8 @@ describe('New purchase', () => {
   });
 
   test('a voucher needs a customer', async () => {
-    const scenario = createSaleScenario();
-    await fillSale(scenario);
+    const scenario = createPurchaseScenario();
+    await fillPurchaseForm(scenario);
     await typeText(/^Customer/, '');
 
     await press('Record purchase');
@@ -91,8 +87,8 @@ describe('New purchase', () => {
   });
 
   test('fields that were hidden again neither block the purchase nor are sent', async () => {
-    const scenario = createSaleScenario();
-    await fillSale(scenario);
+    const scenario = createPurchaseScenario();
+    await fillPurchaseForm(scenario);
     await setSwitch('It is a gift', true);
     await press('Record purchase');
 
@@ -103,17 +99,17 @@ describe('New purchase', () => {
   });
 
   test('a member with only the purchases permission can neither confirm nor issue', async () => {
-    const scenario = createSaleScenario();
+    const scenario = createPurchaseScenario();
 
-    await fillSale(scenario, scenario.addMember(['purchases']));
+    await fillPurchaseForm(scenario, scenario.addMember(['purchases']));
 
     expect(screen.queryByLabelText('Already received')).toBeNull();
     expect(screen.queryByLabelText('Issue a voucher')).toBeNull();
   });
 
   test('offline, the form says so', async () => {
-    const scenario = createSaleScenario();
-    await fillSale(scenario);
+    const scenario = createPurchaseScenario();
+    await fillPurchaseForm(scenario);
 
     await setOnline(scenario.device, false);
 
@@ -123,7 +119,7 @@ describe('New purchase', () => {
 
 describe('Pix settings', () => {
   async function openSettings(settings) {
-    const { owner, device, launchApp } = createSaleScenario();
+    const { owner, device, launchApp } = createPurchaseScenario();
     device.intercept('GET /business/pix', () => respondWithJson(settings)());
     await launchApp('/business/pix', owner);
     return device;

@@ -2,14 +2,14 @@ import { fireEvent, screen } from 'expo-router/testing-library';
 import { debitVoucher } from '@/dev/fake-api/records';
 import { advancePurchase } from '@/dev/fake-api/routes/purchases';
 import { advanceTime, press, typeText } from '../support/app';
-import { createSaleScenario } from '../support/purchases';
+import { createPurchaseScenario } from '../support/purchases';
 import { neverRespond, respondWithError } from '../support/services';
 
 const LINK = { method: 'link', tenderType: undefined };
 
 describe('Purchases', () => {
   test('a row shows the amount, status, customer and method', async () => {
-    const { owner, addPurchase, launchApp } = createSaleScenario();
+    const { owner, addPurchase, launchApp } = createPurchaseScenario();
     addPurchase();
 
     await launchApp('/business/purchases', owner);
@@ -18,7 +18,7 @@ describe('Purchases', () => {
   });
 
   test('a filter shows only its status', async () => {
-    const { owner, addPurchase, launchApp } = createSaleScenario();
+    const { owner, addPurchase, launchApp } = createPurchaseScenario();
     addPurchase({ amountCents: 1100 });
     addPurchase({ amountCents: 2200, isConfirmed: true });
     await launchApp('/business/purchases', owner);
@@ -30,7 +30,7 @@ describe('Purchases', () => {
   });
 
   test('an empty list says what a purchase is for', async () => {
-    const { owner, launchApp } = createSaleScenario();
+    const { owner, launchApp } = createPurchaseScenario();
 
     await launchApp('/business/purchases', owner);
 
@@ -38,7 +38,7 @@ describe('Purchases', () => {
   });
 
   test('a row opens its purchase before the server answers', async () => {
-    const { owner, device, addPurchase, launchApp } = createSaleScenario();
+    const { owner, device, addPurchase, launchApp } = createPurchaseScenario();
     device.intercept(`GET /purchases/${addPurchase().id}`, neverRespond);
     await launchApp('/business/purchases', owner);
 
@@ -50,7 +50,7 @@ describe('Purchases', () => {
 
 describe('Purchase detail', () => {
   test('a pending link updates by itself when it is paid', async () => {
-    const { state, owner, addPurchase, openPurchase } = createSaleScenario();
+    const { state, owner, addPurchase, openPurchase } = createPurchaseScenario();
     const purchase = addPurchase(LINK);
     const { services } = await openPurchase(purchase);
 
@@ -62,7 +62,7 @@ describe('Purchase detail', () => {
   });
 
   test('a confirmed purchase is not polled', async () => {
-    const { device, addPurchase, openPurchase } = createSaleScenario();
+    const { device, addPurchase, openPurchase } = createPurchaseScenario();
     await openPurchase(addPurchase({ isConfirmed: true }));
     device.requests.length = 0;
 
@@ -72,7 +72,7 @@ describe('Purchase detail', () => {
   });
 
   test('the owner has no button that confirms a link', async () => {
-    const { addPurchase, openPurchase } = createSaleScenario();
+    const { addPurchase, openPurchase } = createPurchaseScenario();
 
     await openPurchase(addPurchase(LINK));
 
@@ -81,7 +81,7 @@ describe('Purchase detail', () => {
   });
 
   test('Share sends the link with the amount and the business', async () => {
-    const { addPurchase, openPurchase } = createSaleScenario();
+    const { addPurchase, openPurchase } = createPurchaseScenario();
     const purchase = addPurchase(LINK);
     const { services } = await openPurchase(purchase);
 
@@ -93,7 +93,7 @@ describe('Purchase detail', () => {
   });
 
   test('Copy copies the Pix code alone', async () => {
-    const { addPurchase, openPurchase } = createSaleScenario();
+    const { addPurchase, openPurchase } = createPurchaseScenario();
     const { services } = await openPurchase(
       Object.assign(addPurchase({ tenderType: 'pix' }), { pixPayload: '000201' }),
     );
@@ -105,7 +105,7 @@ describe('Purchase detail', () => {
   });
 
   test('a failed request for a missing link is explained', async () => {
-    const { device, addPurchase, openPurchase } = createSaleScenario();
+    const { device, addPurchase, openPurchase } = createPurchaseScenario();
     const purchase = Object.assign(addPurchase(LINK), { paymentUrl: null });
     await openPurchase(purchase);
     device.intercept(
@@ -119,7 +119,7 @@ describe('Purchase detail', () => {
   });
 
   test('an approval of another amount is explained', async () => {
-    const { addPurchase, openPurchase } = createSaleScenario();
+    const { addPurchase, openPurchase } = createPurchaseScenario();
 
     await openPurchase(Object.assign(addPurchase(LINK), { mismatchedAmountCents: 9000 }));
 
@@ -127,7 +127,7 @@ describe('Purchase detail', () => {
   });
 
   test('the owner confirms a counter payment after a dialog', async () => {
-    const { addPurchase, openPurchase } = createSaleScenario();
+    const { addPurchase, openPurchase } = createPurchaseScenario();
     await openPurchase(addPurchase());
 
     await press('Confirm payment');
@@ -137,7 +137,7 @@ describe('Purchase detail', () => {
   });
 
   test('a representative is told that the owner confirms', async () => {
-    const { addPurchase, addMember, openPurchase } = createSaleScenario();
+    const { addPurchase, addMember, openPurchase } = createPurchaseScenario();
 
     await openPurchase(addPurchase(), addMember(['purchases']));
 
@@ -146,7 +146,7 @@ describe('Purchase detail', () => {
   });
 
   test('a refund says what was spent, before and after', async () => {
-    const { state, owner, addPurchase, openPurchase } = createSaleScenario();
+    const { state, owner, addPurchase, openPurchase } = createPurchaseScenario();
     const purchase = addPurchase({ isConfirmed: true });
     debitVoucher(state, state.vouchers[0], { amountCents: 3000, actorUserId: owner.userId });
     await openPurchase(purchase);
@@ -163,7 +163,7 @@ describe('Purchase detail', () => {
 
 describe('Purchases on other screens', () => {
   test("the Dashboard's See all opens the pending purchases", async () => {
-    const { owner, addPurchase, launchApp } = createSaleScenario();
+    const { owner, addPurchase, launchApp } = createPurchaseScenario();
     addPurchase();
     await launchApp('/business/dashboard', owner);
 
@@ -174,7 +174,7 @@ describe('Purchases on other screens', () => {
   });
 
   test('the Dashboard lists a paid purchase that has no voucher', async () => {
-    const { owner, addPurchase, launchApp } = createSaleScenario();
+    const { owner, addPurchase, launchApp } = createPurchaseScenario();
     addPurchase().status = 'confirmed';
 
     await launchApp('/business/dashboard', owner);
@@ -183,7 +183,7 @@ describe('Purchases on other screens', () => {
   });
 
   test('Issue voucher links the purchase that was picked', async () => {
-    const { state, owner, customer, addPurchase, launchApp } = createSaleScenario();
+    const { state, owner, customer, addPurchase, launchApp } = createPurchaseScenario();
     const purchase = addPurchase();
     await launchApp('/business/issue', owner);
     await typeText('Customer', customer.email);
@@ -197,7 +197,7 @@ describe('Purchases on other screens', () => {
   });
 
   async function pickPurchase(typedValue) {
-    const { owner, addPurchase, launchApp } = createSaleScenario();
+    const { owner, addPurchase, launchApp } = createPurchaseScenario();
     addPurchase();
     await launchApp('/business/issue', owner);
     if (typedValue) await typeText('Value', typedValue);

@@ -154,7 +154,7 @@ describe('the scanner', () => {
     const { owner, launchApp } = createScenario();
     await launchApp('/business/validate', owner);
 
-    await press('Torch', 'switch');
+    await press('Flashlight', 'switch');
 
     expect(screen.getByTestId('scanner')).toHaveProp('isTorchOn', true);
   });

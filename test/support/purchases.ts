@@ -2,8 +2,8 @@ import { addRepresentative, findOrCreateUser } from '@/dev/fake-api/records';
 import { createPurchase } from '@/dev/fake-api/routes/purchases';
 import { createScenario } from './app';
 
-/** The usual scenario, with helpers for a pending cash purchase of 10000 cents that auto-issues. */
-export function createSaleScenario() {
+/** The usual scenario, with a factory for a pending cash purchase of 10000 cents that auto-issues. */
+export function createPurchaseScenario() {
   const scenario = createScenario();
   const { state, owner, customer, campaign, launchApp } = scenario;
   return {

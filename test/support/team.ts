@@ -1,6 +1,5 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
 import { addRepresentative, findOrCreateUser } from '@/dev/fake-api/records';
-import { advanceTime, createScenario } from './app';
+import { createScenario } from './app';
 
 /** The usual scenario, with Caio as a representative who can validate unless `membershipFields` differ. */
 export function createTeamScenario(membershipFields = {}) {
@@ -11,9 +10,4 @@ export function createTeamScenario(membershipFields = {}) {
     ...membershipFields,
   });
   return { ...scenario, cashier, cashierUser };
-}
-
-export async function setSwitch(label, value) {
-  fireEvent(screen.getByLabelText(label), 'valueChange', value);
-  await advanceTime(0);
 }

@@ -43,7 +43,7 @@ export const issue = defineResources(
     value: 'Valor',
     customize: 'Personalizar vale',
     customizeHint: 'Cor, validade e regras',
-    review: 'Revisar',
+    review: 'Conferir',
     askForCampaign: 'Peça ao responsável para ativar uma campanha.',
     confirmation: {
       title: 'Emitir este vale?',

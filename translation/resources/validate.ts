@@ -4,14 +4,14 @@ export const validate = defineResources(
   {
     title: 'Validate a voucher',
     scanner: {
-      hint: "Point at the customer's QR code",
+      hint: 'Point at the customer’s QR code',
       checking: 'Checking the voucher…',
       notAVoucher: 'That QR code is not a Valinho voucher.',
-      torch: 'Torch',
+      torch: 'Flashlight',
       enterCode: 'Enter code instead',
       deniedTitle: 'The camera is off for Valinho',
       deniedMessage:
-        "We need it only to read the customer's QR code. Allow it in Settings, or type the 8-character code.",
+        'We need it only to read the customer’s QR code. Allow it in Settings, or type the 8-character code.',
       openSettings: 'Open Settings',
       failedTitle: 'The camera did not start',
       failedMessage: 'Another app may be using it. You can type the 8-character code.',
@@ -19,7 +19,7 @@ export const validate = defineResources(
     code: {
       title: 'Enter the code',
       label: 'Voucher code',
-      hint: 'The customer sees it below the QR code, under "Show code".',
+      hint: 'The customer sees it below the QR code, under “Show code”.',
       invalid: 'The code has 8 letters and digits.',
       submit: 'Find voucher',
     },
@@ -82,15 +82,15 @@ export const validate = defineResources(
       enterCode: 'Digitar o código',
       deniedTitle: 'O Valinho está sem acesso à câmera',
       deniedMessage:
-        'Ela serve só para ler o QR code do cliente. Libere o acesso nos Ajustes ou digite o código de 8 caracteres.',
-      openSettings: 'Abrir Ajustes',
+        'Ela serve só para ler o QR code do cliente. Libere o acesso nas configurações do celular ou digite o código de 8 caracteres.',
+      openSettings: 'Abrir configurações',
       failedTitle: 'A câmera não abriu',
       failedMessage: 'Outro app pode estar usando a câmera. Você pode digitar o código de 8 caracteres.',
     },
     code: {
       title: 'Digitar o código',
       label: 'Código do vale',
-      hint: 'O cliente encontra abaixo do QR code, em "Mostrar código".',
+      hint: 'O cliente encontra abaixo do QR code, em “Mostrar código”.',
       invalid: 'O código tem 8 letras e números.',
       submit: 'Buscar vale',
     },

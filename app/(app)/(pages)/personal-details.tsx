@@ -8,12 +8,12 @@ import { Header } from '@/components/ui/Header';
 import { FormScreen } from '@/components/ui/Screen';
 import { SubmitStatus } from '@/components/ui/SubmitStatus';
 import { TextField } from '@/components/ui/TextField';
+import { MAX_NAME_LENGTH } from '@/constants/limits';
 import { useStore } from '@/contexts/RuntimeContext';
 import { useAccount } from '@/hooks/useAccount';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
-import { useSubmit } from '@/hooks/useSubmit';
+import { useFormSubmit } from '@/hooks/useFormSubmit';
 import { getData } from '@/services/api/client';
-import { hasErrorCode } from '@/services/api/errors';
 import { navigateBack } from '@/utils/navigation';
 import { formatPhone } from '@/utils/phone';
 
@@ -21,34 +21,29 @@ export default function PersonalDetailsScreen(): ReactElement {
   const { t } = useTranslation();
   const store = useStore();
   const user = useAccount()?.user;
-  const { control, handleSubmit, setFocus, formState } = useForm({
+  const form = useForm({
     defaultValues: { displayName: user?.displayName ?? '', phone: formatPhone(user?.phone ?? '') },
   });
-  const { leaveScreen } = useDiscardGuard(formState.isDirty);
+  const { leaveScreen } = useDiscardGuard(form.formState.isDirty);
 
-  const saving = useSubmit(
-    async ({ api }, { displayName, phone }: { displayName: string; phone: string }) => {
-      const body = { displayName, phone: phone.trim() || null };
-      store.setAccount(await api.PATCH('/me', { body }).then(getData));
-      leaveScreen(navigateBack);
-    },
-  );
-  const saveDetails = handleSubmit((values) => saving.submit(values));
-  const isPhoneRefused =
-    hasErrorCode(saving.error, 'invalid_request') && saving.error.details?.field === 'phone';
+  const saving = useFormSubmit(form, async ({ api }, { displayName, phone }) => {
+    const body = { displayName, phone: phone.trim() || null };
+    store.setAccount(await api.PATCH('/me', { body }).then(getData));
+    leaveScreen(navigateBack);
+  });
 
   return (
     <FormScreen
       header={<Header title={t('account.details.title')} />}
       footer={
         <>
-          <SubmitStatus errorMessage={isPhoneRefused ? undefined : saving.errorMessage} />
-          <Button label={t('common.save')} isLoading={saving.isSubmitting} onPress={saveDetails} />
+          <SubmitStatus errorMessage={saving.errorMessage} />
+          <Button label={t('common.save')} isLoading={saving.isSubmitting} onPress={saving.submit} />
         </>
       }
     >
       <Controller
-        control={control}
+        control={form.control}
         name="displayName"
         rules={{ validate: (name) => name.trim() !== '' || t('common.required') }}
         render={({ field, fieldState }) => (
@@ -57,26 +52,25 @@ export default function PersonalDetailsScreen(): ReactElement {
             label={t('account.details.name')}
             hint={t('account.details.nameHint')}
             errorMessage={fieldState.error?.message}
-            maxLength={80}
+            maxLength={MAX_NAME_LENGTH}
             autoComplete="name"
             autoCapitalize="words"
             enterKeyHint="next"
             submitBehavior="submit"
-            onSubmitEditing={() => setFocus('phone')}
+            onSubmitEditing={() => form.setFocus('phone')}
           />
         )}
       />
       <Controller
-        control={control}
+        control={form.control}
         name="phone"
-        rules={{ onChange: saving.clearError }}
-        render={({ field }) => (
+        render={({ field, fieldState }) => (
           <TextField
             {...field}
             label={t('account.details.phone')}
             hint={t('account.details.phoneHint')}
             placeholder="(11) 91234-5678"
-            errorMessage={isPhoneRefused ? saving.errorMessage : undefined}
+            errorMessage={fieldState.error?.message}
             maxLength={40}
             inputMode="tel"
             autoComplete="tel"

@@ -7,11 +7,11 @@ import { CustomerField } from '@/components/customers/CustomerField';
 import { AutoIssueFields } from '@/components/purchases/AutoIssueFields';
 import { PaymentFields } from '@/components/purchases/PaymentFields';
 import {
-  createPurchaseRequest,
-  DEFAULT_PURCHASE_FORM_VALUES,
+  convertToPurchaseBody,
+  NEW_PURCHASE_VALUES,
   getSubmitAction,
-  type PurchaseFormValues,
-} from '@/components/purchases/purchaseForm';
+  type PurchaseValues,
+} from '@/components/purchases/purchaseValues';
 import { Button } from '@/components/ui/Button';
 import { FooterNote } from '@/components/ui/FooterNote';
 import { Header } from '@/components/ui/Header';
@@ -43,16 +43,16 @@ export default function NewPurchaseScreen(): ReactElement {
   const options = usePaymentOptions();
   const campaigns = useIssuableCampaigns({ isEnabled: canIssue });
   const cachePurchase = useCachePurchase();
-  const { control, handleSubmit, setError, formState } = useForm<PurchaseFormValues>({
-    defaultValues: { ...DEFAULT_PURCHASE_FORM_VALUES, hasAutoIssue: canIssue },
+  const { control, handleSubmit, setError, formState } = useForm<PurchaseValues>({
+    defaultValues: { ...NEW_PURCHASE_VALUES, hasAutoIssue: canIssue },
   });
-  const values = useWatch({ control, compute: (formValues: PurchaseFormValues) => formValues });
+  const values = useWatch({ control, compute: (formValues: PurchaseValues) => formValues });
   const campaign = findSelectedCampaign(campaigns.data, values.campaignId);
   const [createdPurchaseId, setCreatedPurchaseId] = useState<string | null>(null);
 
   const creation = useSubmit(
-    async ({ api, idempotencyKey }, formValues: PurchaseFormValues) => {
-      const body = createPurchaseRequest({
+    async ({ api, idempotencyKey }, formValues: PurchaseValues) => {
+      const body = convertToPurchaseBody({
         ...formValues,
         campaignId: formValues.campaignId ?? campaign?.id ?? null,
       });
@@ -77,10 +77,7 @@ export default function NewPurchaseScreen(): ReactElement {
     if (createdPurchaseId !== null) router.replace(`/business/purchases/${createdPurchaseId}`);
   }, [createdPurchaseId]);
 
-  function validateCustomer(
-    entry: CustomerEntry,
-    { hasAutoIssue, isGift }: PurchaseFormValues,
-  ): true | string {
+  function validateCustomer(entry: CustomerEntry, { hasAutoIssue, isGift }: PurchaseValues): true | string {
     if (hasAutoIssue && !isGift && entry.text.trim() === '') return t('purchases.form.customerRequired');
     return validateCustomerEntry(t, entry, { isOptional: true });
   }

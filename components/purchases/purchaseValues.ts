@@ -6,7 +6,7 @@ import {
 import type { NewPurchaseInput, Purchase, TenderType } from '@/types/api';
 import { normalizeEmail } from '@/utils/email';
 
-export interface PurchaseFormValues {
+export interface PurchaseValues {
   amountCents: number | null;
   method: Purchase['method'];
   tenderType: TenderType;
@@ -19,7 +19,7 @@ export interface PurchaseFormValues {
   recipientEmail: string;
 }
 
-export const DEFAULT_PURCHASE_FORM_VALUES: PurchaseFormValues = {
+export const NEW_PURCHASE_VALUES: PurchaseValues = {
   amountCents: null,
   method: 'manual',
   tenderType: 'pix',
@@ -33,7 +33,7 @@ export const DEFAULT_PURCHASE_FORM_VALUES: PurchaseFormValues = {
 };
 
 /** `values` must be valid. Those of hidden fields are left out. */
-export function createPurchaseRequest(values: PurchaseFormValues): NewPurchaseInput {
+export function convertToPurchaseBody(values: PurchaseValues): NewPurchaseInput {
   const { method, tenderType, isConfirmed, campaignId } = values;
   return {
     amountCents: values.amountCents ?? 0,
@@ -52,7 +52,7 @@ export function createPurchaseRequest(values: PurchaseFormValues): NewPurchaseIn
 }
 
 export function getSubmitAction(
-  { method, tenderType, isConfirmed }: PurchaseFormValues,
+  { method, tenderType, isConfirmed }: PurchaseValues,
   isPixAvailable: boolean,
 ): 'createLink' | 'recordAndConfirm' | 'showPix' | 'record' {
   if (method === 'link') return 'createLink';
