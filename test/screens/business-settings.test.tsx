@@ -1,5 +1,6 @@
 import { screen } from 'expo-router/testing-library';
 import { press, setAppState, typeText } from '../support/app';
+import { dropNextResponse } from '../support/responses';
 import { neverRespond, respondWithError } from '../support/services';
 import { createTeamScenario } from '../support/team';
 
@@ -46,12 +47,8 @@ describe('creating a business', () => {
 
   test('a retry after a lost answer creates no second business', async () => {
     const { device, listMemberships, getPathname } = await fillForm();
-    const removeInterceptor = device.intercept('POST /businesses', async (_request, forward) => {
-      await forward();
-      throw new TypeError('Network request failed');
-    });
+    dropNextResponse(device, 'POST /businesses');
     await press('Create business');
-    removeInterceptor();
 
     await press('Create business');
 

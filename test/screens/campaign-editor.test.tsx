@@ -1,7 +1,8 @@
 import { screen } from 'expo-router/testing-library';
 import { completeRules } from '@/dev/fake-api/records';
 import { createScenario, press, setOnline, typeText } from '../support/app';
-import { dropNextResponse, pickDate, setSwitch } from '../support/forms';
+import { pickDate, setSwitch } from '../support/forms';
+import { dropNextResponse } from '../support/responses';
 import { respondWithError } from '../support/services';
 
 const SETTINGS = {

@@ -1,8 +1,9 @@
 import { screen } from 'expo-router/testing-library';
 import { addRepresentative, createCampaign } from '@/dev/fake-api/records';
 import { createScenario, press, setOnline, typeText } from '../support/app';
-import { dropNextResponse, pickDate, setSwitch } from '../support/forms';
+import { pickDate, setSwitch } from '../support/forms';
 import { confirmIssue, enterCustomer, openIssue, reviewAndConfirm } from '../support/issue';
+import { dropNextResponse } from '../support/responses';
 import { respondWithError, respondWithJson } from '../support/services';
 
 const OTHER_CAMPAIGN = {

@@ -3,26 +3,10 @@ import { FlatList } from 'react-native';
 import { debitVoucher } from '@/dev/fake-api/records';
 import { createPresentToken } from '@/dev/fake-api/routes/redemptions';
 import { advanceTime, createScenario, press, setAppState, typeText } from '../support/app';
-import { dropNextResponse } from '../support/forms';
 import { enterCustomer, reviewAndConfirm } from '../support/issue';
+import { delayNextResponse, dropNextResponse } from '../support/responses';
 import { respondWithError } from '../support/services';
 import { scanContent } from '../support/validate';
-
-/** The API answers the next request to `route` at once, and the answer arrives on the returned call. */
-function holdNextResponse(device, route) {
-  let releaseResponse;
-  const release = new Promise((resolve) => (releaseResponse = resolve));
-  const removeInterceptor = device.intercept(route, async (_request, forward) => {
-    removeInterceptor();
-    const response = await forward();
-    await release;
-    return response;
-  });
-  return async () => {
-    releaseResponse();
-    await advanceTime(0);
-  };
-}
 
 describe('Validate', () => {
   test("a late answer to a typed code does not replace the next customer's voucher", async () => {
@@ -32,7 +16,7 @@ describe('Validate', () => {
     await launchApp('/business/validate', owner);
     await press(/code/);
     await typeText('Voucher code', typedVoucher.code);
-    const releaseResponse = holdNextResponse(device, 'POST /redeem/preview');
+    const releaseResponse = delayNextResponse(device, 'POST /redeem/preview');
     await press('Find voucher');
     await press('Back');
     await scanContent(createPresentToken(state, scannedVoucher.id).token);
@@ -69,7 +53,7 @@ describe('Issue voucher', () => {
 
   test('does not navigate when the answer arrives after the user has left', async () => {
     const { device, getPathname } = await fillIssueForm();
-    const releaseResponse = holdNextResponse(device, 'POST /vouchers');
+    const releaseResponse = delayNextResponse(device, 'POST /vouchers');
     await reviewAndConfirm();
     await closeSheetAndForm();
     await press('Leave');
@@ -81,7 +65,7 @@ describe('Issue voucher', () => {
 });
 
 describe('New purchase', () => {
-  async function loseAnswer() {
+  async function submitAndDropResponse() {
     const { owner, device, launchApp } = createScenario();
     await launchApp('/business/new-purchase', owner);
     await typeText('Amount', '100,00');
@@ -91,13 +75,13 @@ describe('New purchase', () => {
   }
 
   test('says after a lost answer that the purchase may exist', async () => {
-    await loseAnswer();
+    await submitAndDropResponse();
 
     expect(screen.getByText(/The purchase may have been recorded/)).toBeOnTheScreen();
   });
 
   test('warns again on leaving', async () => {
-    await loseAnswer();
+    await submitAndDropResponse();
 
     await press('Close');
 
@@ -136,7 +120,7 @@ describe('a list of two pages', () => {
 
   test('keeps a refresh that answers after the user scrolled to the end', async () => {
     const { device } = await openOutdatedList();
-    const releaseRefresh = holdNextResponse(device, 'GET /business/vouchers');
+    const releaseRefresh = delayNextResponse(device, 'GET /business/vouchers');
     await startRefresh();
     await scrollToEnd();
 
@@ -147,7 +131,7 @@ describe('a list of two pages', () => {
 
   test('keeps a next page that answers after a refresh', async () => {
     const { device } = await openOutdatedList();
-    const releaseNextPage = holdNextResponse(device, 'GET /business/vouchers');
+    const releaseNextPage = delayNextResponse(device, 'GET /business/vouchers');
     await scrollToEnd();
     await startRefresh();
 

@@ -4,6 +4,7 @@ import { TAB_ROLE } from '@/components/navigation/TabBar';
 import { createBusiness, findOrCreateUser } from '@/dev/fake-api/records';
 import { FAKE_SIGN_IN_CODE } from '@/dev/fake-api/routes/auth';
 import { advanceTime, press, setAppState, typeText } from '../support/app';
+import { delayNextResponse } from '../support/responses';
 import { createTeamScenario } from '../support/team';
 
 const REVOKED_NOTICE = 'You are no longer on the team at Café Aurora.';
@@ -13,22 +14,6 @@ function listTabs() {
   return within(tabBar)
     .getAllByRole(TAB_ROLE)
     .map((tab) => tab.props.accessibilityLabel);
-}
-
-/** Holds back the answer to the next `route` request, and returns a function that delivers it. */
-function delayNextResponse(device, route) {
-  let release;
-  const releasePromise = new Promise((resolve) => (release = resolve));
-  const removeInterceptor = device.intercept(route, async (_request, forward) => {
-    removeInterceptor();
-    const response = await forward();
-    await releasePromise;
-    return response;
-  });
-  return async () => {
-    release();
-    await advanceTime(0);
-  };
 }
 
 async function returnToForeground() {

@@ -11,12 +11,3 @@ export async function setSwitch(label, value) {
   fireEvent(await screen.findByLabelText(label), 'valueChange', value);
   await advanceTime(0);
 }
-
-/** The next request to `route` reaches the API, and its response is lost. */
-export function dropNextResponse(device, route) {
-  const removeInterceptor = device.intercept(route, async (_request, forward) => {
-    removeInterceptor();
-    await forward();
-    throw new TypeError('Network request failed');
-  });
-}
