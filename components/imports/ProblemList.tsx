@@ -62,7 +62,7 @@ export function ProblemList({
           </RowGroupItem>
         )}
         ListHeaderComponent={
-          <View className="-mt-4 gap-6 pb-5">
+          <View className="gap-6 pb-5">
             <ResultSummary
               outcome="failure"
               icon="alert"

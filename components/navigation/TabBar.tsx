@@ -24,7 +24,7 @@ const ITEM_CLASS = 'flex-1 items-center justify-end gap-0.5 active:opacity-60';
 
 function TabLabel({ label, isSelected = false }: { label: string; isSelected?: boolean }): ReactElement {
   // Five labels share the width, so they shrink on the narrowest phones.
-  const fontSize = useWindowDimensions().width < 360 ? 10 : 12;
+  const fontSize = useWindowDimensions().width < 360 ? 10 : 11;
   return (
     // Wider than its tab, so that a long label uses the room that short neighbors leave.
     <View className="-mx-1.5 items-center self-stretch">
@@ -34,7 +34,7 @@ function TabLabel({ label, isSelected = false }: { label: string; isSelected?: b
         color="onPrimary"
         numberOfLines={1}
         adjustsFontSizeToFit
-        maxFontSizeMultiplier={1.2}
+        maxFontSizeMultiplier={1.1}
         style={{ fontSize }}
       >
         {label}

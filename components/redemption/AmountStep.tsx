@@ -85,7 +85,7 @@ export function AmountStep({
         className="shrink grow-0"
         contentContainerClassName={`px-5 pt-1 ${isCompact ? 'pb-1.5' : 'pb-4'}`}
       >
-        <ScannedVoucher voucher={voucher} />
+        <ScannedVoucher voucher={voucher} isCompact={isCompact} />
       </ScrollView>
       <AmountFields
         voucher={voucher}

@@ -11,12 +11,17 @@ import { useFormatters } from '@/hooks/useFormatters';
 import type { BusinessVoucher } from '@/types/api';
 
 /** Whose voucher it is, its balance, its rules and its terms. */
-export function ScannedVoucher({ voucher }: { voucher: BusinessVoucher }): ReactElement {
+export function ScannedVoucher({ voucher, isCompact }: { voucher: BusinessVoucher; isCompact: boolean }): ReactElement {
   const { t } = useTranslation();
   const formatters = useFormatters();
-  const phrases = summarizeRules(t, formatters, voucher.rules);
+  const phrases = [
+...summarizeRules(t, formatters, voucher.rules),
+...(voucher.rules.expiryDate === null ? [] : [describeExpiry(t, formatters, voucher)]),
+];
+  // Badges take more height than a short screen has, so there the rules join the terms as text.
+  const noteText = [...(isCompact ? phrases : []), voucher.terms].filter(Boolean).join(' · ');
   return (
-    <View className="gap-2.5">
+    <View className={isCompact ? 'gap-1.5' : 'gap-2.5'}>
       <RowGroup>
         <View accessible className="flex-row items-center gap-3 py-2.5">
           <IconTile name={getCategoryIcon(voucher.category)} backgroundColor={voucher.color} />
@@ -36,17 +41,8 @@ export function ScannedVoucher({ voucher }: { voucher: BusinessVoucher }): React
           </View>
         </View>
       </RowGroup>
-      <View className="flex-row flex-wrap gap-1.5">
-        {phrases.map((phrase) => (
-          <Badge key={phrase} label={phrase} />
-        ))}
-        {voucher.rules.expiryDate !== null && <Badge label={describeExpiry(t, formatters, voucher)} />}
-      </View>
-      {voucher.terms ? (
-        <AppText size="xs" color="textMuted">
-          {voucher.terms}
-        </AppText>
-      ) : null}
+{!isCompact && (<View className="flex-row flex-wrap gap-1.5">{phrases.map((phrase) => (<Badge key={phrase} label={phrase} />))}</View>)}
+{noteText ? (<AppText size="xs" color="textMuted">{noteText}</AppText>) : null}
     </View>
   );
 }

@@ -12,6 +12,7 @@ interface BannerProps {
   announcement?: string;
   tone?: Tone;
   icon?: IconName;
+  textSize?: 'xs' | 'sm';
   trailing?: ReactNode;
 }
 
@@ -27,6 +28,7 @@ export function Banner({
   announcement = message,
   tone = 'primary',
   icon = DEFAULT_ICONS[tone],
+  textSize = 'sm',
   trailing,
 }: BannerProps): ReactElement | null {
   useAnnouncement(message && announcement);
@@ -35,7 +37,7 @@ export function Banner({
   return (
     <View className={`flex-row items-center gap-2.5 rounded-control px-3.5 py-2.5 ${backgroundClass}`}>
       <Icon name={icon} size={18} color={foreground} />
-      <AppText role="alert" size="sm" weight="medium" color={foreground} className="flex-1">
+      <AppText role="alert" size={textSize} weight="medium" color={foreground} className="flex-1">
         {message}
       </AppText>
       {trailing}

@@ -41,7 +41,7 @@ export function Dialog({
       >
         <View
           onAccessibilityEscape={() => onClose(false)}
-          className="w-full max-w-sm gap-2.5 self-center rounded-ticket bg-surface-inverse p-6"
+          className="w-full max-w-sm gap-2.5 self-center rounded-ticket border border-inverse-divider bg-surface-inverse p-6"
         >
           <AppText role="heading" size="lg" weight="semibold" color="onInverse">
             {title}

@@ -16,7 +16,7 @@ interface EmptyStateProps {
 
 export function EmptyState({ icon, tone, title, message, action }: EmptyStateProps): ReactElement {
   return (
-    <View className="grow items-center justify-center gap-2 px-3 py-10">
+    <View className="grow items-center justify-center gap-2 px-3 py-5">
       <View className="items-center justify-center">
         <View className="absolute -left-7 top-2.5 size-[60px] -rotate-12 rounded-card border border-divider bg-surface" />
         <View className="absolute -right-7 top-2.5 size-[60px] rotate-12 rounded-card border border-divider bg-surface" />

@@ -41,7 +41,7 @@ export function ListRow({
           {title}
         </AppText>
         {subtitle ? (
-          <AppText size="xs" color="textMuted" numberOfLines={value === undefined ? 4 : 2}>
+          <AppText size="xs" color="textMuted" numberOfLines={value === undefined ? undefined : 2}>
             {subtitle}
           </AppText>
         ) : null}

@@ -1,8 +1,9 @@
 import { useEffect, type ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import Animated, { ZoomIn } from 'react-native-reanimated';
 import { useServices } from '@/contexts/RuntimeContext';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 
@@ -23,8 +24,6 @@ const OUTCOMES = {
   neutral: { outerClass: 'bg-divider', innerClass: 'bg-text-muted', icon: 'remove', iconColor: 'background' },
 } as const;
 
-/** Below this height the circles shrink, so that the receipt under them stays in view. */
-const MIN_REGULAR_HEIGHT = 700;
 
 interface ResultSummaryProps {
   outcome: keyof typeof OUTCOMES;
@@ -47,7 +46,7 @@ export function ResultSummary({
   hasHaptics = true,
 }: ResultSummaryProps): ReactElement {
   const { haptics } = useServices();
-  const isCompact = useWindowDimensions().height < MIN_REGULAR_HEIGHT;
+  const isCompact = useIsShortScreen();
   const appearance = OUTCOMES[outcome];
   useAnnouncement([title, amountText, message].filter(Boolean).join('. '));
   useEffect(() => {

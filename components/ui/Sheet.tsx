@@ -90,7 +90,7 @@ export function Sheet({ title, onClose, children }: PropsWithChildren<SheetProps
           >
             <View className="-mb-3 h-1 w-10 self-center rounded-full bg-divider" />
             <View className="-mb-2 -mr-2.5 flex-row items-center">
-              <AppText role="heading" size="lg" weight="semibold" className="flex-1">
+              <AppText role="heading" size="lg" weight="semibold" className="flex-1 py-2">
                 {title}
               </AppText>
               <IconButton name="close" label={t('common.close')} onPress={onClose} />

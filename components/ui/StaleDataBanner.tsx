@@ -20,6 +20,7 @@ export function StaleDataBanner({
   const time = formatInstant(query.updatedAt);
   return (
     <Banner
+      textSize="xs"
       icon="cloud-offline-outline"
       message={t(isOffline ? 'common.offlineSince' : 'common.staleSince', { time })}
     />

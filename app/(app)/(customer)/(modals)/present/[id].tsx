@@ -12,11 +12,13 @@ import { summarizeRules } from '@/components/vouchers/voucherTexts';
 import { VOUCHER_COLORS } from '@/constants/tokens';
 import { usePresentation } from '@/hooks/present/usePresentation';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import { getTextColorOn } from '@/utils/contrast';
 
 export default function PresentScreen(): ReactElement {
   const { t } = useTranslation();
   const formatters = useFormatters();
+  const isCompact = useIsShortScreen();
   const { id } = useLocalSearchParams<{ id: string }>();
   const presentation = usePresentation(id);
   const { voucher, debit } = presentation;
@@ -37,17 +39,17 @@ export default function PresentScreen(): ReactElement {
       header={<Header title={t('present.title')} navigation="close" customColor={textStyle.color} />}
     >
       <ScreenStatusBar backgroundColor={backgroundColor} />
-      <View className="grow justify-center gap-4">
-        <View accessible className="min-h-[72px]">
+      <View className={`grow justify-center ${isCompact ? 'gap-2.5' : 'gap-4'}`}>
+        <View accessible className={isCompact ? 'min-h-[58px]' : 'min-h-[72px]'}>
           <AppText weight="semibold" numberOfLines={1} style={textStyle}>
             {voucher?.businessName}
           </AppText>
-          <AppText size="3xl" weight="bold" numberOfLines={1} adjustsFontSizeToFit style={textStyle}>
+          <AppText size={isCompact ? '2xl' : '3xl'} weight="bold" numberOfLines={1} adjustsFontSizeToFit style={textStyle}>
             {balanceText}
           </AppText>
         </View>
         <QrTicket presentation={presentation} notchColor={backgroundColor} />
-        <AppText size="sm" style={textStyle}>
+        <AppText size={isCompact ? 'xs' : 'sm'} style={textStyle}>
           {notes?.filter(Boolean).join('\n')}
         </AppText>
       </View>
