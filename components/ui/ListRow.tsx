@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { PixelRatio, Pressable, View } from 'react-native';
 import type { ColorToken } from '@/constants/tokens';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -20,6 +20,8 @@ export interface ListRowProps {
   onPress?(): void;
 }
 
+/** A value that leaves the title less than this moves to a line of its own. */
+const MIN_TEXT_WIDTH = 84;
 const ROW_CLASS = 'min-h-[60px] flex-row items-center gap-3 py-3';
 
 export function ListRow({
@@ -36,7 +38,8 @@ export function ListRow({
   const content = (
     <>
       {leading ?? (icon && <IconTile name={icon} tone={tone} />)}
-      <View className="flex-1">
+      <View className="flex-1 flex-row flex-wrap items-center gap-x-3">
+<View className="shrink grow" style={{ flexBasis: MIN_TEXT_WIDTH * PixelRatio.getFontScale() }}>
         <AppText size="sm" weight="semibold" numberOfLines={2}>
           {title}
         </AppText>
@@ -47,10 +50,10 @@ export function ListRow({
         ) : null}
       </View>
       {value !== undefined && (
-        <AppText size="sm" weight="semibold" color={valueColor} className="max-w-[55%] text-right">
+        <AppText size="sm" weight="semibold" color={valueColor} className="max-w-full">
           {value}
         </AppText>
-      )}
+      )}</View>
       {trailing ??
         (onPress && value === undefined && <Icon name="chevron-forward" size={18} color="textMuted" />)}
     </>

@@ -41,7 +41,7 @@ export function Ticket(props: TicketProps): ReactElement {
   const colors = useColors();
 
   // A muted ticket keeps a translucent tint of its color, over `surfaceMuted`.
-  const backgroundColor = badge ? `${color}2E` : color;
+  const backgroundColor = badge ? `${color}1F` : color;
   const textColor = badge ? colors.text : getTextColorOn(color);
   const textStyle = { color: textColor };
   const icon = getCategoryIcon(category);
@@ -55,7 +55,7 @@ export function Ticket(props: TicketProps): ReactElement {
 
   const drawing = (
     <View className="overflow-hidden rounded-ticket" style={{ backgroundColor }}>
-      <View className="absolute -right-4 top-6 -rotate-12" style={{ opacity: badge ? 0.22 : 0.14 }}>
+      <View className="absolute -right-4 top-6 -rotate-12" style={{ opacity: badge ? 0.18 : 0.14 }}>
         <Icon name={icon} size={112} customColor={badge ? color : textColor} />
       </View>
       <View className="px-[18px] pb-4 pt-4">

@@ -11,12 +11,12 @@ import { ListScreen } from '@/components/ui/Screen';
 import { usePurchases } from '@/hooks/purchases/usePurchases';
 
 const FILTERS = [
-  { value: 'all', labelKey: 'purchases.all', query: {} },
-  { value: 'pending', labelKey: 'purchases.status.pending', query: { status: 'pending' } },
+  { value: 'all', labelKey: 'purchases.filters.all', query: {} },
+  { value: 'pending', labelKey: 'purchases.filters.pending', query: { status: 'pending' } },
   { value: 'voucherPending', labelKey: 'purchases.needsVoucher', query: { voucher: 'pending' } },
-  { value: 'confirmed', labelKey: 'purchases.status.confirmed', query: { status: 'confirmed' } },
-  { value: 'failed', labelKey: 'purchases.status.failed', query: { status: 'failed' } },
-  { value: 'refunded', labelKey: 'purchases.status.refunded', query: { status: 'refunded' } },
+  { value: 'confirmed', labelKey: 'purchases.filters.confirmed', query: { status: 'confirmed' } },
+  { value: 'failed', labelKey: 'purchases.filters.failed', query: { status: 'failed' } },
+  { value: 'refunded', labelKey: 'purchases.filters.refunded', query: { status: 'refunded' } },
 ] as const;
 
 function openNewPurchase(): void {
