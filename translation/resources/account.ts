@@ -58,8 +58,8 @@ export const account = defineResources(
   {
     addName: 'Informe seu nome',
     prompt: {
-      title: 'Informe seu nome e telefone',
-      message: 'Para encontrarem você no caixa',
+      title: 'Complete seu perfil',
+      message: 'Com nome e telefone',
       dismiss: 'Agora não',
     },
     details: {
