@@ -14,7 +14,6 @@ const CHART_TOP_PADDING = 10;
 const BAR_GAP = 10;
 /** A day without debits still shows as a bar. */
 const MIN_BAR_HEIGHT = 4;
-const BAR_TRACK_STYLE = { top: CHART_TOP_PADDING, height: BAR_AREA_HEIGHT, left: BAR_GAP / 2, right: BAR_GAP / 2 };
 
 interface WeekChartProps {
   /** Oldest first; the last one is today. */
@@ -93,7 +92,6 @@ export function WeekChart({ dailyTotals, selectedDate, onSelect }: WeekChartProp
               className="flex-1 active:opacity-60"
               style={{ paddingTop: chartHeight + 6 }}
             >
-<View className="absolute rounded-[7px] bg-on-inverse opacity-5" style={BAR_TRACK_STYLE} />
               <AppText
                 size="xs"
                 weight={isSelected ? 'semibold' : 'regular'}

@@ -12,7 +12,13 @@ export function ResultActions({ scanLabel, onStepChange }: StepProps & { scanLab
   const isCompact = useIsShortScreen();
   return (
     <View className={`gap-2.5 ${isCompact ? 'flex-row-reverse' : ''}`}>
-      <Button isCompact={isCompact} className={isCompact ? 'flex-1' : ''} icon="scan" label={scanLabel} onPress={() => onStepChange({ name: 'scan' })} />
+      <Button
+        isCompact={isCompact}
+        className={isCompact ? 'flex-1' : ''}
+        icon="scan"
+        label={scanLabel}
+        onPress={() => onStepChange({ name: 'scan' })}
+      />
       <Button variant="secondary" isCompact label={t('common.done')} onPress={navigateBack} />
     </View>
   );

@@ -11,13 +11,19 @@ import { useFormatters } from '@/hooks/useFormatters';
 import type { BusinessVoucher } from '@/types/api';
 
 /** Whose voucher it is, its balance, its rules and its terms. */
-export function ScannedVoucher({ voucher, isCompact }: { voucher: BusinessVoucher; isCompact: boolean }): ReactElement {
+export function ScannedVoucher({
+  voucher,
+  isCompact,
+}: {
+  voucher: BusinessVoucher;
+  isCompact: boolean;
+}): ReactElement {
   const { t } = useTranslation();
   const formatters = useFormatters();
   const phrases = [
-...summarizeRules(t, formatters, voucher.rules),
-...(voucher.rules.expiryDate === null ? [] : [describeExpiry(t, formatters, voucher)]),
-];
+    ...summarizeRules(t, formatters, voucher.rules),
+    ...(voucher.rules.expiryDate === null ? [] : [describeExpiry(t, formatters, voucher)]),
+  ];
   // Badges take more height than a short screen has, so there the rules join the terms as text.
   const noteText = [...(isCompact ? phrases : []), voucher.terms].filter(Boolean).join(' · ');
   return (
@@ -41,8 +47,18 @@ export function ScannedVoucher({ voucher, isCompact }: { voucher: BusinessVouche
           </View>
         </View>
       </RowGroup>
-{!isCompact && (<View className="flex-row flex-wrap gap-1.5">{phrases.map((phrase) => (<Badge key={phrase} label={phrase} />))}</View>)}
-{noteText ? (<AppText size="xs" color="textMuted">{noteText}</AppText>) : null}
+      {!isCompact && (
+        <View className="flex-row flex-wrap gap-1.5">
+          {phrases.map((phrase) => (
+            <Badge key={phrase} label={phrase} />
+          ))}
+        </View>
+      )}
+      {noteText ? (
+        <AppText size="xs" color="textMuted">
+          {noteText}
+        </AppText>
+      ) : null}
     </View>
   );
 }

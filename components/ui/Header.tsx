@@ -39,7 +39,7 @@ export function Header({
             role="heading"
             weight="semibold"
             numberOfLines={1}
-adjustsFontSizeToFit
+            adjustsFontSizeToFit
             className="text-center"
             style={customColor ? { color: customColor } : undefined}
           >

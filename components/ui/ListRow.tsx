@@ -39,21 +39,22 @@ export function ListRow({
     <>
       {leading ?? (icon && <IconTile name={icon} tone={tone} />)}
       <View className="flex-1 flex-row flex-wrap items-center gap-x-3">
-<View className="shrink grow" style={{ flexBasis: MIN_TEXT_WIDTH * PixelRatio.getFontScale() }}>
-        <AppText size="sm" weight="semibold" numberOfLines={2}>
-          {title}
-        </AppText>
-        {subtitle ? (
-          <AppText size="xs" color="textMuted" numberOfLines={value === undefined ? undefined : 2}>
-            {subtitle}
+        <View className="shrink grow" style={{ flexBasis: MIN_TEXT_WIDTH * PixelRatio.getFontScale() }}>
+          <AppText size="sm" weight="semibold" numberOfLines={2}>
+            {title}
           </AppText>
-        ) : null}
+          {subtitle ? (
+            <AppText size="xs" color="textMuted" numberOfLines={value === undefined ? undefined : 2}>
+              {subtitle}
+            </AppText>
+          ) : null}
+        </View>
+        {value !== undefined && (
+          <AppText size="sm" weight="semibold" color={valueColor} className="max-w-full">
+            {value}
+          </AppText>
+        )}
       </View>
-      {value !== undefined && (
-        <AppText size="sm" weight="semibold" color={valueColor} className="max-w-full">
-          {value}
-        </AppText>
-      )}</View>
       {trailing ??
         (onPress && value === undefined && <Icon name="chevron-forward" size={18} color="textMuted" />)}
     </>

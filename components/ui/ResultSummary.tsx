@@ -24,7 +24,6 @@ const OUTCOMES = {
   neutral: { outerClass: 'bg-divider', innerClass: 'bg-text-muted', icon: 'remove', iconColor: 'background' },
 } as const;
 
-
 interface ResultSummaryProps {
   outcome: keyof typeof OUTCOMES;
   icon?: IconName;

@@ -3,7 +3,13 @@ import { defineResources } from '../defineResources';
 export const purchases = defineResources(
   {
     new: 'New purchase',
-    filters: { all: 'All', pending: 'Pending', confirmed: 'Confirmed', failed: 'Failed', refunded: 'Refunded' },
+    filters: {
+      all: 'All',
+      pending: 'Pending',
+      confirmed: 'Confirmed',
+      failed: 'Failed',
+      refunded: 'Refunded',
+    },
     status: { pending: 'Pending', confirmed: 'Confirmed', failed: 'Failed', refunded: 'Refunded' },
     needsVoucher: 'Needs a voucher',
     wrongAmount: 'Wrong amount',
@@ -152,7 +158,13 @@ export const purchases = defineResources(
   },
   {
     new: 'Nova venda',
-    filters: { all: 'Todas', pending: 'Pendentes', confirmed: 'Confirmadas', failed: 'Não pagas', refunded: 'Reembolsadas' },
+    filters: {
+      all: 'Todas',
+      pending: 'Pendentes',
+      confirmed: 'Confirmadas',
+      failed: 'Não pagas',
+      refunded: 'Reembolsadas',
+    },
     status: { pending: 'Pendente', confirmed: 'Confirmada', failed: 'Não paga', refunded: 'Reembolsada' },
     needsVoucher: 'Falta o vale',
     wrongAmount: 'Valor errado',

@@ -44,7 +44,13 @@ export default function PresentScreen(): ReactElement {
           <AppText weight="semibold" numberOfLines={1} style={textStyle}>
             {voucher?.businessName}
           </AppText>
-          <AppText size={isCompact ? '2xl' : '3xl'} weight="bold" numberOfLines={1} adjustsFontSizeToFit style={textStyle}>
+          <AppText
+            size={isCompact ? '2xl' : '3xl'}
+            weight="bold"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            style={textStyle}
+          >
             {balanceText}
           </AppText>
         </View>
