@@ -1,11 +1,11 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { Controller, useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { CampaignField } from '@/components/campaigns/CampaignField';
 import { TemplateFields } from '@/components/campaigns/template/TemplateFields';
 import { TemplateTicket } from '@/components/campaigns/template/TemplateTicket';
 import { convertToTemplateValues } from '@/components/campaigns/template/templateValues';
-import { validateCustomerEntry } from '@/components/customers/customerEntry';
+import { describeCustomerEntry, validateCustomerEntry } from '@/components/customers/customerEntry';
 import { CustomerField } from '@/components/customers/CustomerField';
 import { PurchaseLinkField } from '@/components/purchases/PurchaseLinkField';
 import { RowGroup } from '@/components/ui/Card';
@@ -35,6 +35,7 @@ export function IssueFields({ campaigns, campaign }: IssueFieldsProps): ReactEle
   const { t } = useTranslation();
   const { control, formState, getValues, setValue, reset } = useFormContext<IssueValues>();
   const isCustomized = useWatch({ control, name: 'isCustomized' });
+  const [prefilledValues, setPrefilledValues] = useState(() => getValues());
 
   /** Selects `source`, and starts the overrides from its settings. */
   function applyCampaign(source: IssuableCampaign, changes?: Partial<IssueValues>): void {
@@ -51,8 +52,11 @@ export function IssueFields({ campaigns, campaign }: IssueFieldsProps): ReactEle
     if (!purchase) return;
     const { customer, valueCents } = getValues();
     const suggestedValues = createIssueValues({}, purchase);
-    if (customer.text === '' && !customer.match) setValue('customer', suggestedValues.customer, options);
-    if (valueCents === 'default') setValue('valueCents', suggestedValues.valueCents, options);
+    if (describeCustomerEntry(customer) === describeCustomerEntry(prefilledValues.customer))
+      setValue('customer', suggestedValues.customer, options);
+    if (valueCents === prefilledValues.valueCents)
+      setValue('valueCents', suggestedValues.valueCents, options);
+    setPrefilledValues(suggestedValues);
   }
 
   return (

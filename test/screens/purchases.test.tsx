@@ -199,6 +199,7 @@ describe('Purchases on other screens', () => {
   async function pickPurchase(typedValue) {
     const { owner, addPurchase, launchApp } = createPurchaseScenario();
     addPurchase();
+    addPurchase({ amountCents: 3000, customerEmail: 'joao@example.com' });
     await launchApp('/business/issue', owner);
     if (typedValue) await typeText('Value', typedValue);
     await press('Linked purchase (optional): None');
@@ -211,6 +212,17 @@ describe('Purchases on other screens', () => {
     await press('Review');
 
     expect(screen.getByRole('button', { name: 'Issue R$ 100.00' })).toBeOnTheScreen();
+  });
+
+  test("picking another purchase replaces the first one's customer and amount", async () => {
+    await pickPurchase();
+
+    await press(/^Linked purchase/);
+    await press(/30\.00/, 'radio');
+    await press('Review');
+
+    expect(screen.getByText(/^for jo/)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Issue R$ 30.00' })).toBeOnTheScreen();
   });
 
   test('a picked purchase leaves a typed value', async () => {
