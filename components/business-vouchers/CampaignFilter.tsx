@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { Pressable } from 'react-native';
 import { CampaignTile } from '@/components/campaigns/CampaignTile';
 import { AppText } from '@/components/ui/AppText';
-import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
+import { NextPageButton } from '@/components/ui/NextPageButton';
 import { OptionGroup, OptionRow } from '@/components/ui/OptionRow';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { Sheet } from '@/components/ui/Sheet';
@@ -73,13 +73,7 @@ export function CampaignFilter({ campaignId, onChange }: CampaignFilterProps): R
               </OptionGroup>
             )}
           </QueryContent>
-          {campaigns.data?.nextCursor ? (
-            <Button
-              variant="text"
-              label={t('businessVouchers.moreCampaigns')}
-              onPress={campaigns.loadNextPage}
-            />
-          ) : null}
+          <NextPageButton query={campaigns} />
         </Sheet>
       )}
     </>

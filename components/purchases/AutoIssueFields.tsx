@@ -54,7 +54,7 @@ export function AutoIssueFields({ control, campaigns, campaign }: AutoIssueField
             control={control}
             name="campaignId"
             rules={{
-              validate: (id) => id !== null || campaign !== undefined || t('purchases.form.campaignRequired'),
+              validate: (id) => id !== null || campaign !== undefined || t('campaigns.field.required'),
             }}
             render={({ field, fieldState }) => (
               <CampaignField

@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/ui/Button';
 import { ClearButton } from '@/components/ui/ClearButton';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { NextPageButton } from '@/components/ui/NextPageButton';
 import { OptionGroup, OptionRow } from '@/components/ui/OptionRow';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { SelectField } from '@/components/ui/SelectField';
@@ -84,13 +84,7 @@ export function PurchaseLinkField({
               )
             }
           </QueryContent>
-          {linkableList.data?.nextCursor ? (
-            <Button
-              variant="text"
-              label={t('purchases.linkField.showMore')}
-              onPress={linkableList.loadNextPage}
-            />
-          ) : null}
+          <NextPageButton query={linkableList} />
         </Sheet>
       )}
     </>

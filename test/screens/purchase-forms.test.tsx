@@ -68,7 +68,7 @@ describe('New purchase', () => {
 
     await setSwitch('Already received', true);
     await setSwitch('It is a gift', true);
-    await typeText("Recipient's e-mail", ' Joao@Example.com ');
+    await typeText('Recipient’s e-mail', ' Joao@Example.com ');
     await press('Record and confirm');
 
     const recipient = findOrCreateUser(scenario.state, 'joao@example.com');
