@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 import { SCREEN_PADDING, TAB_BAR_CLEARANCE } from '@/constants/tokens';
 import { useColors } from '@/hooks/useColors';
+import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import type { Page, PagedQuery } from '@/hooks/usePagedList';
 import { useRefreshControl } from '@/hooks/useRefreshControl';
 import { Button } from './Button';
@@ -40,6 +41,7 @@ export function PagedList<Item extends { id: string }>({
 }: PagedListProps<Item>): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
+  const isShortScreen = useIsShortScreen();
   const refreshControl = useRefreshControl(query.refresh);
   const items = query.data?.items ?? [];
 
@@ -85,7 +87,11 @@ export function PagedList<Item extends { id: string }>({
           {header}
         </View>
       }
-      ListEmptyComponent={query.data ? emptyState : <QueryPlaceholder query={query} skeleton={skeleton} />}
+      ListEmptyComponent={
+        <View className={isShortScreen ? '' : 'min-h-[420px]'}>
+          {query.data ? emptyState : <QueryPlaceholder query={query} skeleton={skeleton} />}
+        </View>
+      }
       ListFooterComponent={renderFooter()}
       onEndReached={query.loadNextPage}
       onEndReachedThreshold={1}
@@ -94,8 +100,6 @@ export function PagedList<Item extends { id: string }>({
       keyboardDismissMode="on-drag"
       style={{ flex: 1 }}
       contentContainerStyle={{
-        // Centers the empty and error states.
-        flexGrow: items.length === 0 ? 1 : 0,
         paddingLeft: SCREEN_PADDING,
         paddingRight: SCREEN_PADDING,
         paddingBottom: TAB_BAR_CLEARANCE,

@@ -55,7 +55,7 @@ export default function PresentScreen(): ReactElement {
           </AppText>
         </View>
         <QrTicket presentation={presentation} notchColor={backgroundColor} />
-        <AppText size={isCompact ? 'xs' : 'sm'} style={textStyle}>
+        <AppText size={isCompact ? 'xs' : 'sm'} className={isCompact ? 'px-4' : ''} style={textStyle}>
           {notes?.filter(Boolean).join('\n')}
         </AppText>
       </View>
