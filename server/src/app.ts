@@ -1,5 +1,5 @@
-import helmet from '@fastify/helmet';
 import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import helmet from 'helmet';
 import type { Context } from './context.ts';
 import { ApiError } from './errors.ts';
 import { registerAccessControl } from './plugins/access.ts';
@@ -43,7 +43,11 @@ export async function buildApp(context: Context): Promise<FastifyInstance> {
     throw new ApiError('not_found');
   });
 
-  await app.register(helmet);
+  // Built once: @fastify/helmet builds the middleware again for each request.
+  const setSecurityHeaders = helmet();
+  app.addHook('onRequest', (request, reply, done) =>
+    setSecurityHeaders(request.raw, reply.raw, () => done()),
+  );
   app.decorateRequest('receivedAt');
   app.addHook('onRequest', (request, reply, done) => {
     request.receivedAt = context.clock.getTime();

@@ -3,6 +3,7 @@ import { setTimeout } from 'node:timers/promises';
 import { Logger, run, type RunnerOptions, type Task } from 'graphile-worker';
 import type { Context } from '../context.ts';
 import { createDatabase } from '../db/database.ts';
+import { yieldToRequests } from './backpressure.ts';
 import { CRONTAB, createTaskList } from './tasks.ts';
 
 const JOB_CONCURRENCY = 4;
@@ -14,8 +15,9 @@ export interface JobWorker {
 }
 
 /** The queue stores and logs a failed job's message, and an SMTP error's holds the recipient. */
-function redactTaskErrors({ logger }: Context, name: string, task: Task): Task {
+function wrapTask({ logger }: Context, name: string, task: Task, beforeEachJob?: () => Promise<void>): Task {
   return async (payload, helpers) => {
+    await beforeEachJob?.();
     try {
       await task(payload, helpers);
     } catch (error) {
@@ -25,11 +27,13 @@ function redactTaskErrors({ logger }: Context, name: string, task: Task): Task {
   };
 }
 
-export function createRunnerOptions(context: Context): RunnerOptions {
+export function createRunnerOptions(context: Context, beforeEachJob?: () => Promise<void>): RunnerOptions {
   const tasks = Object.entries(createTaskList(context)) as [string, Task][];
   return {
     pgPool: context.database.$client,
-    taskList: Object.fromEntries(tasks.map(([name, task]) => [name, redactTaskErrors(context, name, task)])),
+    taskList: Object.fromEntries(
+      tasks.map(([name, task]) => [name, wrapTask(context, name, task, beforeEachJob)]),
+    ),
     noHandleSignals: true,
     // Without batching, the runner neither awaits the write of a job's outcome when it stops nor
     // handles that write's failure.
@@ -45,7 +49,7 @@ async function superviseRunner(context: Context, signal: AbortSignal): Promise<v
   while (!signal.aborted) {
     try {
       const runner = await run({
-        ...createRunnerOptions(context),
+        ...createRunnerOptions(context, yieldToRequests),
         concurrency: JOB_CONCURRENCY,
         crontab: CRONTAB,
       });
