@@ -1,5 +1,5 @@
 import { expect, test } from '@playwright/test';
-import { press } from './support/app';
+import { pressControl } from './support/app';
 import { findActivityRows, findTickets, installCachedWallet } from './support/large-wallet';
 
 test.beforeEach(async ({ page }) => {
@@ -14,7 +14,7 @@ test('500 cached vouchers are drawn before any answer, a screenful at a time', a
 });
 
 test('5,000 cached activity rows are drawn a screenful at a time', async ({ page }) => {
-  await press(page, 'Activity', 'tab');
+  await pressControl(page, 'Activity', 'tab');
   await expect(findActivityRows(page).first()).toBeVisible();
 
   expect(await findActivityRows(page).count()).toBeLessThan(60);

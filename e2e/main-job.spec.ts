@@ -1,6 +1,6 @@
 import { expect, test } from '@playwright/test';
 import { createEmail } from './support/api';
-import { fillField, findText, openApp, press, signInByCode } from './support/app';
+import { fillField, findText, openApp, pressControl, signInByCode } from './support/app';
 import { captureQrCode, installCamera, pressKeys, showToCamera } from './support/camera';
 
 test('from the first sign-in to a debit that both phones show', async ({ page: ownerPage, browser }) => {
@@ -11,38 +11,38 @@ test('from the first sign-in to a debit that both phones show', async ({ page: o
     await installCamera(ownerPage);
     await openApp(ownerPage, '/');
     await signInByCode(ownerPage, createEmail('owner'));
-    await press(ownerPage, 'Switch profile');
-    await press(ownerPage, 'Create business');
+    await pressControl(ownerPage, 'Switch profile');
+    await pressControl(ownerPage, 'Create business');
     await fillField(ownerPage, 'Your name', 'Helena Martins');
     await fillField(ownerPage, 'Business name', 'Café Aurora');
-    await press(ownerPage, 'Create business');
+    await pressControl(ownerPage, 'Create business');
   });
 
   await test.step('the owner creates a campaign and issues a voucher', async () => {
-    await press(ownerPage, 'Create campaign');
+    await pressControl(ownerPage, 'Create campaign');
     await fillField(ownerPage, 'Name', 'Birthday treat');
     await fillField(ownerPage, 'Default value', '50');
-    await press(ownerPage, 'Activate');
-    await press(ownerPage, 'Issue voucher');
+    await pressControl(ownerPage, 'Activate');
+    await pressControl(ownerPage, 'Issue voucher');
     await fillField(ownerPage, 'Customer', customerEmail);
-    await press(ownerPage, 'Review');
-    await press(ownerPage, /^Issue R\$\s50\.00$/);
+    await pressControl(ownerPage, 'Review');
+    await pressControl(ownerPage, /^Issue R\$\s50\.00$/);
     await expect(ownerPage).toHaveURL(/\/business\/vouchers\/./);
   });
 
   await test.step('the customer signs in and shows the QR code', async () => {
     await openApp(customerPage, '/');
     await signInByCode(customerPage, customerEmail);
-    await press(customerPage, /^Café Aurora, Birthday treat, R\$\s50\.00/);
-    await press(customerPage, 'Use voucher');
+    await pressControl(customerPage, /^Café Aurora, Birthday treat, R\$\s50\.00/);
+    await pressControl(customerPage, 'Use voucher');
   });
 
   await test.step('the owner scans it and debits 20.00', async () => {
     await openApp(ownerPage, '/');
-    await press(ownerPage, 'Validate', 'tab');
+    await pressControl(ownerPage, 'Validate', 'tab');
     await showToCamera(ownerPage, await captureQrCode(customerPage));
     await pressKeys(ownerPage, '2000');
-    await press(ownerPage, 'Debit R$ 20.00');
+    await pressControl(ownerPage, 'Debit R$ 20.00');
   });
 
   await test.step("both see the new balance, and the dashboard's total rises", async () => {
@@ -50,7 +50,7 @@ test('from the first sign-in to a debit that both phones show', async ({ page: o
     await expect(findText(ownerPage, 'R$ 30.00')).toBeVisible();
     await expect(findText(customerPage, 'Paid with your voucher')).toBeVisible();
     await expect(findText(customerPage, 'R$ 30.00')).toBeVisible();
-    await press(ownerPage, 'Done');
+    await pressControl(ownerPage, 'Done');
     await expect(ownerPage.getByRole('button', { name: 'Validated today, R$ 20.00, 1 use' })).toBeVisible();
   });
   await customerPage.close();

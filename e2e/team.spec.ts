@@ -1,55 +1,55 @@
 import { expect, test } from '@playwright/test';
 import { createEmail, createOwner, createVoucherScenario, readInbox } from './support/api';
-import { fillField, findText, openApp, press, signInByCode } from './support/app';
+import { fillField, findText, openApp, pressControl, signInByCode } from './support/app';
 
 test('a cashier is invited, accepts, gains a permission and is removed', async ({ page, browser }) => {
   const email = createEmail('caio');
   await openApp(page, '/business/members', await createOwner());
-  await press(page, 'Invite someone');
+  await pressControl(page, 'Invite someone');
   await fillField(page, 'E-mail', email);
-  await press(page, 'Send invitation');
+  await pressControl(page, 'Send invitation');
   await expect.poll(async () => (await readInbox(email))[0]?.subject).toContain('Café Aurora');
 
   const cashierPage = await (await browser.newContext()).newPage();
   await openApp(cashierPage, '/');
   await signInByCode(cashierPage, email);
-  await press(cashierPage, /Invited you to join the team/);
+  await pressControl(cashierPage, /Invited you to join the team/);
   await fillField(cashierPage, 'Your name', 'Caio Ribeiro');
-  await press(cashierPage, 'Accept');
+  await pressControl(cashierPage, 'Accept');
   await expect(cashierPage.getByRole('tab')).toHaveText([/Dashboard/, /Validate/]);
 
   await page.reload();
-  await press(page, /Caio Ribeiro/);
+  await pressControl(page, /Caio Ribeiro/);
   await page.getByRole('switch', { name: 'Manage campaigns' }).click();
-  await press(page, 'Save');
+  await pressControl(page, 'Save');
   await expect(findText(page, 'Validate · Campaigns')).toBeVisible();
   await cashierPage.reload();
   await expect(cashierPage.getByRole('tab', { name: 'Campaigns' })).toBeVisible();
 
-  await press(page, /Caio Ribeiro/);
-  await press(page, 'Remove from team');
-  await press(page, 'Remove member');
+  await pressControl(page, /Caio Ribeiro/);
+  await pressControl(page, 'Remove from team');
+  await pressControl(page, 'Remove member');
   await expect(findText(page, 'No longer on the team')).toBeVisible();
-  await press(cashierPage, 'Campaigns', 'tab');
+  await pressControl(cashierPage, 'Campaigns', 'tab');
   await expect(findText(cashierPage, 'You are no longer on the team at Café Aurora.')).toBeVisible();
 });
 
 test('a customer creates a business and switches back to their wallet', async ({ page }) => {
   const { customer } = await createVoucherScenario();
   await openApp(page, '/wallet', customer);
-  await press(page, 'Switch profile');
-  await press(page, 'Create business');
+  await pressControl(page, 'Switch profile');
+  await pressControl(page, 'Create business');
   await fillField(page, 'Business name', 'Studio Onda');
   await fillField(page, 'CPF or CNPJ (optional)', 'ABCDEFGHIJKL81');
-  await press(page, 'Create business');
+  await pressControl(page, 'Create business');
   await expect(page.getByText(/not a valid CPF or CNPJ/)).toBeVisible();
 
   await fillField(page, 'CPF or CNPJ (optional)', '12.ABC.345/01DE-35');
-  await press(page, 'Create business');
-  await press(page, 'Switch profile: Studio Onda');
+  await pressControl(page, 'Create business');
+  await pressControl(page, 'Switch profile: Studio Onda');
   await expect(page.getByText('Café Aurora')).toHaveCount(0);
 
-  await press(page, /Customer/, 'radio');
+  await pressControl(page, /Customer/, 'radio');
   await expect(findText(page, 'Café Aurora')).toBeVisible();
   await expect(page.getByText('Studio Onda')).toHaveCount(0);
 });

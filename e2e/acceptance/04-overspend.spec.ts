@@ -1,6 +1,6 @@
 import { expect, test } from '@playwright/test';
 import { createVoucherScenario } from '../support/api';
-import { findText, press } from '../support/app';
+import { findText, pressControl } from '../support/app';
 import { presentVoucher, pressKeys, scanQrCode } from '../support/camera';
 
 test('acceptance 4: overspend', async ({ page, browser }) => {
@@ -8,7 +8,7 @@ test('acceptance 4: overspend', async ({ page, browser }) => {
   await scanQrCode(page, scenario.owner, await presentVoucher(browser, scenario));
 
   await pressKeys(page, '4000');
-  await press(page, 'Debit R$ 40.00');
+  await pressControl(page, 'Debit R$ 40.00');
 
   await expect(findText(page, 'Amount exceeds balance')).toBeVisible();
   expect((await scenario.readVoucher()).balanceCents).toBe(3000);

@@ -1,6 +1,6 @@
 import { expect, test } from '@playwright/test';
 import { createVoucherScenario } from '../support/api';
-import { fillField, findText, openApp, press } from '../support/app';
+import { fillField, findText, openApp, pressControl } from '../support/app';
 
 const REASON = 'The business has put this voucher on hold.';
 
@@ -8,7 +8,7 @@ test('acceptance 6: restricted presentation', async ({ page, browser }) => {
   const { owner, customer, voucher, code } = await createVoucherScenario();
   await openApp(page, `/business/vouchers/${voucher.id}`, owner);
 
-  await press(page, 'Customer can present it', 'switch');
+  await pressControl(page, 'Customer can present it', 'switch');
   await expect(page.getByRole('img', { name: /On hold/ })).toBeVisible();
 
   const customerPage = await browser.newPage();
@@ -18,8 +18,8 @@ test('acceptance 6: restricted presentation', async ({ page, browser }) => {
   await customerPage.close();
 
   await page.goto('/business/validate');
-  await press(page, 'Enter code instead');
+  await pressControl(page, 'Enter code instead');
   await fillField(page, 'Voucher code', code);
-  await press(page, 'Find voucher');
+  await pressControl(page, 'Find voucher');
   await expect(findText(page, REASON)).toBeVisible();
 });

@@ -1,6 +1,6 @@
 import { expect, test } from '@playwright/test';
 import { createCampaign, createOwner, createUser } from '../support/api';
-import { fillField, findText, openApp, press } from '../support/app';
+import { fillField, findText, openApp, pressControl } from '../support/app';
 
 test.use({ permissions: ['clipboard-read', 'clipboard-write'] });
 
@@ -9,18 +9,18 @@ test('acceptance 9: payment link', async ({ page, browser }) => {
   await createCampaign(owner);
   await openApp(page, '/business/purchases', owner);
 
-  await press(page, 'New purchase');
+  await pressControl(page, 'New purchase');
   await fillField(page, 'Amount', '100.00');
-  await press(page, /Payment link/, 'radio');
+  await pressControl(page, /Payment link/, 'radio');
   await fillField(page, 'Customer', customer.email);
-  await press(page, 'Create payment link');
-  await press(page, 'Copy');
+  await pressControl(page, 'Create payment link');
+  await pressControl(page, 'Copy');
   await expect(findText(page, 'Copied')).toBeVisible();
   const paymentUrl = await page.evaluate(() => navigator.clipboard.readText());
 
   const customerPage = await browser.newPage();
   await customerPage.goto(paymentUrl);
-  await press(customerPage, 'Approve');
+  await pressControl(customerPage, 'Approve');
 
   await expect(findText(page, 'Payment confirmed')).toBeVisible();
   await expect(findText(page, /Voucher of R\$\s100\.00/)).toBeVisible();

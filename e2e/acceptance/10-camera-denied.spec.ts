@@ -1,6 +1,6 @@
 import { expect, test } from '@playwright/test';
 import { createVoucherScenario } from '../support/api';
-import { fillField, findText, openApp, press } from '../support/app';
+import { fillField, findText, openApp, pressControl } from '../support/app';
 
 test('acceptance 10: camera denied', async ({ page }) => {
   const { owner, code } = await createVoucherScenario();
@@ -9,8 +9,8 @@ test('acceptance 10: camera denied', async ({ page }) => {
   await openApp(page, '/business/validate', owner);
 
   await expect(findText(page, 'The camera is off for Valinho')).toBeVisible();
-  await press(page, 'Enter code instead');
+  await pressControl(page, 'Enter code instead');
   await fillField(page, 'Voucher code', code);
-  await press(page, 'Find voucher');
+  await pressControl(page, 'Find voucher');
   await expect(findText(page, 'Amount to debit')).toBeVisible();
 });

@@ -1,6 +1,6 @@
 import { expect, test } from '@playwright/test';
 import { createVoucherScenario } from '../support/api';
-import { findText, openApp, press } from '../support/app';
+import { findText, openApp, pressControl } from '../support/app';
 import { API_URL } from '../support/environment';
 
 /** The app's own files stay reachable, as they are on a phone. Takes effect at the next launch. */
@@ -18,8 +18,8 @@ test('acceptance 11: offline wallet', async ({ page }) => {
   await page.goto('/');
 
   await expect(page.getByText(/^You are offline\. Last updated: /)).toBeVisible();
-  await press(page, /^Café Aurora, Birthday treat, R\$\s50\.00/);
+  await pressControl(page, /^Café Aurora, Birthday treat, R\$\s50\.00/);
   await expect(findText(page, 'Drinks only.')).toBeVisible();
-  await press(page, 'Use voucher');
+  await pressControl(page, 'Use voucher');
   await expect(page.getByText('Connect to show your code.')).toBeVisible();
 });

@@ -1,9 +1,9 @@
 import { createCampaign, createEmail, createOwner } from '../support/api';
-import { fillField, findText, openApp, press } from '../support/app';
+import { fillField, findText, openApp, pressControl } from '../support/app';
 import { LONG_NAME, test } from '../support/capture';
 import { pickFile } from '../support/files';
 
-test('bulk issue from a file', async ({ page, t, capture }) => {
+test('bulk issue from a file', async ({ page, t, captureScreen }) => {
   const owner = await createOwner();
   const campaign = await createCampaign(owner, { name: LONG_NAME, validityDays: 90 });
   const emails = Array.from({ length: 620 }, () => createEmail('ana'));
@@ -11,44 +11,44 @@ test('bulk issue from a file', async ({ page, t, capture }) => {
   const rows = emails.map((email, index) => `Ana;${email};${['99.999,99', '', '35'][Math.min(index, 2)]}`);
   await openApp(page, '/business/bulk-issue', owner);
   await findText(page, LONG_NAME).waitFor();
-  await capture('bulk-empty');
+  await captureScreen('bulk-empty');
 
   await pickFile(page, new RegExp(t('imports.file.choose')), 'clientes.xlsx', 'PK\x03\x04');
-  await capture('bulk-file');
-  await press(page, t('imports.review'));
+  await captureScreen('bulk-file');
+  await pressControl(page, t('imports.review'));
   await findText(page, t('imports.unreadableList')).waitFor();
-  await capture('bulk-workbook');
+  await captureScreen('bulk-workbook');
 
-  await press(page, t('imports.changeList'));
+  await pressControl(page, t('imports.changeList'));
   await pickFile(page, /clientes.xlsx/, 'clientes.csv', ['Nome;E-mail;Valor', ...rows].join('\n'));
-  await press(page, t('imports.review'));
+  await pressControl(page, t('imports.review'));
   await findText(page, t('imports.total')).waitFor();
-  await capture('bulk-review');
+  await captureScreen('bulk-review');
   await findText(page, t('imports.moreRecipients', { count: 615 })).scrollIntoViewIfNeeded();
-  await capture('bulk-review-end');
+  await captureScreen('bulk-review-end');
 
-  await press(page, t('imports.issue', { count: 620 }));
-  await capture('bulk-confirm');
+  await pressControl(page, t('imports.issue', { count: 620 }));
+  await captureScreen('bulk-confirm');
   const pendingRoute = new Promise((resolve) => page.route(/expectedTotalCents/, resolve, { times: 1 }));
-  await press(page, new RegExp(t('imports.confirm.action', { amount: 'R' })));
-  await capture('bulk-issuing');
+  await pressControl(page, new RegExp(t('imports.confirm.action', { amount: 'R' })));
+  await captureScreen('bulk-issuing');
 
   await (await pendingRoute).abort();
   await findText(page, t('imports.unknown.title')).waitFor();
-  await capture('bulk-unknown');
+  await captureScreen('bulk-unknown');
 
-  await press(page, t('common.retry'));
+  await pressControl(page, t('common.retry'));
   await findText(page, t('imports.issued.title', { count: 620 })).waitFor();
-  await capture('bulk-issued');
+  await captureScreen('bulk-issued');
 });
 
-test('bulk issue from pasted text', async ({ page, context, t, capture }) => {
+test('bulk issue from pasted text', async ({ page, context, t, captureScreen }) => {
   const owner = await createOwner();
   await createCampaign(owner);
   await openApp(page, '/business/bulk-issue', owner);
-  await press(page, t('imports.sources.text'), 'radio');
-  await press(page, t('imports.review'));
-  await capture('bulk-paste-required');
+  await pressControl(page, t('imports.sources.text'), 'radio');
+  await pressControl(page, t('imports.review'));
+  await captureScreen('bulk-paste-required');
 
   const lines = [
     'davi@example.com',
@@ -58,11 +58,11 @@ test('bulk issue from pasted text', async ({ page, context, t, capture }) => {
     LONG_NAME,
   ];
   await fillField(page, t('imports.text.label'), lines.join('\n'));
-  await press(page, t('imports.review'));
+  await pressControl(page, t('imports.review'));
   await findText(page, t('imports.problemCount', { count: 4 })).waitFor();
-  await capture('bulk-problems');
+  await captureScreen('bulk-problems');
 
-  await press(page, t('imports.changeList'));
+  await pressControl(page, t('imports.changeList'));
   await context.setOffline(true);
-  await capture('bulk-offline');
+  await captureScreen('bulk-offline');
 });

@@ -1,5 +1,5 @@
 import { createVoucherScenario } from '../support/api';
-import { fillField, findText, openApp, press } from '../support/app';
+import { fillField, findText, openApp, pressControl } from '../support/app';
 import { installCamera, pressKeys } from '../support/camera';
 import { LARGE_AMOUNT_CENTS, LONG_NAME, test } from '../support/capture';
 
@@ -11,33 +11,33 @@ const LONG_NAMES = {
 };
 
 async function enterCode(page, t, code) {
-  await press(page, t('validate.scanner.enterCode'));
+  await pressControl(page, t('validate.scanner.enterCode'));
   await fillField(page, t('validate.code.label'), code);
-  await press(page, t('validate.code.submit'));
+  await pressControl(page, t('validate.code.submit'));
 }
 
 function pressDebit(page, t) {
-  return press(page, new RegExp(`^${t('validate.amount.submit', { amount: '' })}R`));
+  return pressControl(page, new RegExp(`^${t('validate.amount.submit', { amount: '' })}R`));
 }
 
-test('present', async ({ page, context, t, capture }) => {
+test('present', async ({ page, context, t, captureScreen }) => {
   const { customer, voucher, redeem } = await createVoucherScenario({ rules: RULES });
   await openApp(page, `/present/${voucher.id}`, customer);
   await page.getByRole('img', { name: t('present.qrLabel') }).waitFor();
-  await press(page, t('present.revealCode'));
-  await capture('present-code');
+  await pressControl(page, t('present.revealCode'));
+  await captureScreen('present-code');
 
   await context.setOffline(true);
   await findText(page, t('present.connect')).waitFor();
-  await capture('present-offline');
+  await captureScreen('present-offline');
 
   await context.setOffline(false);
   await redeem(2000, { billCents: 3490 });
   await findText(page, t('present.receipt.title')).waitFor();
-  await capture('present-receipt');
+  await captureScreen('present-receipt');
 });
 
-test('present with long names', async ({ page, t, capture }) => {
+test('present with long names', async ({ page, t, captureScreen }) => {
   const { customer, voucher } = await createVoucherScenario(
     { valueCents: LARGE_AMOUNT_CENTS, rules: { singleUse: true } },
     LONG_NAMES,
@@ -45,36 +45,36 @@ test('present with long names', async ({ page, t, capture }) => {
   const pendingRoute = new Promise((resolve) => page.route('**/present-token', resolve, { times: 1 }));
   await openApp(page, `/present/${voucher.id}`, customer);
   await findText(page, LONG_NAME).waitFor();
-  await capture('present-loading');
+  await captureScreen('present-loading');
 
   await (await pendingRoute).continue();
   await page.getByRole('img', { name: t('present.qrLabel') }).waitFor();
-  await capture('present-long');
+  await captureScreen('present-long');
 });
 
-test('present a voucher on hold', async ({ page, t, capture }) => {
+test('present a voucher on hold', async ({ page, t, captureScreen }) => {
   const { customer, voucher } = await createVoucherScenario({ presentationAllowed: false });
   await openApp(page, `/present/${voucher.id}`, customer);
   await findText(page, t('errors.codes.presentation_restricted')).waitFor();
-  await capture('present-refused');
+  await captureScreen('present-refused');
 });
 
-test('a debit without an answer, after a restart', async ({ page, t, capture }) => {
+test('a debit without an answer, after a restart', async ({ page, t, captureScreen }) => {
   const { owner, code } = await createVoucherScenario();
   await page.route(/\/redeem(\/(?!preview).*)?$/, (route) => route.abort());
   await openApp(page, '/business/validate', owner);
   await enterCode(page, t, code);
   await pressKeys(page, '2000');
-  await capture('validate-amount-no-rules');
+  await captureScreen('validate-amount-no-rules');
 
   await pressDebit(page, t);
   await findText(page, t('common.offline')).waitFor();
   await page.goto('/business/dashboard');
   await findText(page, t('validate.notice.open')).waitFor();
-  await capture('dashboard-pending-debit');
+  await captureScreen('dashboard-pending-debit');
 });
 
-test('validate', async ({ page, t, capture }) => {
+test('validate', async ({ page, t, captureScreen }) => {
   const { owner, code } = await createVoucherScenario({
     rules: RULES,
     terms: 'Válido para consumo no salão.',
@@ -82,58 +82,58 @@ test('validate', async ({ page, t, capture }) => {
   await installCamera(page);
   await openApp(page, '/business/validate', owner);
   await findText(page, t('validate.scanner.hint')).waitFor();
-  await capture('validate-scanner');
+  await captureScreen('validate-scanner');
 
   await enterCode(page, t, 'AAAA BBBB');
   await findText(page, t('errors.codes.voucher_code_not_found')).waitFor();
-  await capture('validate-code-unknown');
+  await captureScreen('validate-code-unknown');
 
   await fillField(page, t('validate.code.label'), code);
-  await press(page, t('validate.code.submit'));
+  await pressControl(page, t('validate.code.submit'));
   await findText(page, t('validate.amount.bill')).waitFor();
-  await capture('validate-amount-empty');
+  await captureScreen('validate-amount-empty');
 
   await pressKeys(page, '3490');
-  await capture('validate-amount');
+  await captureScreen('validate-amount');
 
   await pressDebit(page, t);
   await findText(page, t('validate.receipt.title')).waitFor();
-  await capture('validate-receipt');
+  await captureScreen('validate-receipt');
 
-  await press(page, t('validate.receipt.undo'));
-  await press(page, new RegExp(t('transactions.reversal.confirm', { amount: '' })));
+  await pressControl(page, t('validate.receipt.undo'));
+  await pressControl(page, new RegExp(t('transactions.reversal.confirm', { amount: '' })));
   await findText(page, t('validate.receipt.reversedTitle')).waitFor();
-  await capture('validate-undone');
+  await captureScreen('validate-undone');
 });
 
-test('validate with long names and failures', async ({ page, t, capture }) => {
+test('validate with long names and failures', async ({ page, t, captureScreen }) => {
   const { owner, voucher, code } = await createVoucherScenario(
     { valueCents: LARGE_AMOUNT_CENTS, rules: { singleUse: true } },
     LONG_NAMES,
   );
   await openApp(page, '/business/validate', owner);
   await findText(page, t('validate.scanner.deniedTitle')).waitFor();
-  await capture('validate-denied');
+  await captureScreen('validate-denied');
 
   await enterCode(page, t, code);
   await pressKeys(page, '10000000');
   await pressDebit(page, t);
   await findText(page, t('errors.codes.amount_exceeds_balance')).waitFor();
-  await capture('validate-amount-refused-long');
+  await captureScreen('validate-amount-refused-long');
 
-  await press(page, t('validate.amount.deleteDigit'));
+  await pressControl(page, t('validate.amount.deleteDigit'));
   await page.route('**/redeem', (route) => route.abort(), { times: 1 });
   await page.route('**/redeem/*', (route) => route.abort());
   await pressDebit(page, t);
   await findText(page, t('common.offline')).waitFor();
-  await capture('validate-unknown');
+  await captureScreen('validate-unknown');
 
   await page.unrouteAll();
   await findText(page, t('validate.unknown.notDebitedTitle')).waitFor();
-  await capture('validate-not-debited');
+  await captureScreen('validate-not-debited');
 
   await owner.post(`/business/vouchers/${voucher.id}/cancel`);
   await pressDebit(page, t);
   await findText(page, t('errors.codes.voucher_cancelled')).waitFor();
-  await capture('validate-refusal');
+  await captureScreen('validate-refusal');
 });

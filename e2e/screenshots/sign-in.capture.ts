@@ -1,20 +1,20 @@
 import { createEmail } from '../support/api';
-import { fillField, findText, openApp, press } from '../support/app';
+import { fillField, findText, openApp, pressControl } from '../support/app';
 import { test } from '../support/capture';
 
-test('sign-in', async ({ page, t, capture }) => {
+test('sign-in', async ({ page, t, captureScreen }) => {
   await openApp(page, '/');
   await findText(page, t('signIn.title')).waitFor();
-  await capture('sign-in-empty');
+  await captureScreen('sign-in-empty');
 
   await fillField(page, t('signIn.email'), 'marina@');
-  await press(page, t('signIn.sendCode'));
-  await capture('sign-in-invalid');
+  await pressControl(page, t('signIn.sendCode'));
+  await captureScreen('sign-in-invalid');
 
   await fillField(page, t('signIn.email'), createEmail('marina'));
-  await press(page, t('signIn.sendCode'));
+  await pressControl(page, t('signIn.sendCode'));
   await fillField(page, t('signIn.code.label'), '481');
-  await capture('sign-in-code');
+  await captureScreen('sign-in-code');
 
   for (let attemptIndex = 0; attemptIndex < 5; attemptIndex += 1) {
     await Promise.all([
@@ -23,14 +23,14 @@ test('sign-in', async ({ page, t, capture }) => {
     ]);
     await findText(page, t('errors.codes.invalid_sign_in_code')).waitFor();
   }
-  await capture('sign-in-code-wrong');
+  await captureScreen('sign-in-code-wrong');
   await fillField(page, t('signIn.code.label'), '000000');
   await page.getByText('15').waitFor();
-  await capture('sign-in-code-rate-limited');
+  await captureScreen('sign-in-code-rate-limited');
 });
 
-test('unknown link', async ({ page, t, capture }) => {
+test('unknown link', async ({ page, t, captureScreen }) => {
   await openApp(page, '/no-such-screen');
   await findText(page, t('common.notFound.title')).waitFor();
-  await capture('not-found');
+  await captureScreen('not-found');
 });

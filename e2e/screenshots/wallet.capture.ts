@@ -1,47 +1,47 @@
 import { createUser, createVoucherScenario, signIn } from '../support/api';
-import { findText, openApp, press } from '../support/app';
+import { findText, openApp, pressControl } from '../support/app';
 import { LARGE_AMOUNT_CENTS, LONG_NAME, test } from '../support/capture';
 
-test('wallet', async ({ page, context, t, capture }) => {
+test('wallet', async ({ page, context, t, captureScreen }) => {
   await openApp(page, '/wallet', await signIn('marina@example.com'));
   await findText(page, 'Café Aurora').waitFor();
-  await capture('wallet-filled');
+  await captureScreen('wallet-filled');
 
-  await press(page, new RegExp(t('wallet.filters.used')), 'radio');
+  await pressControl(page, new RegExp(t('wallet.filters.used')), 'radio');
   await findText(page, t('vouchers.status.cancelled')).waitFor();
-  await capture('wallet-used');
+  await captureScreen('wallet-used');
 
-  await press(page, new RegExp(t('wallet.filters.expired')), 'radio');
-  await capture('wallet-expired');
+  await pressControl(page, new RegExp(t('wallet.filters.expired')), 'radio');
+  await captureScreen('wallet-expired');
 
-  await press(page, new RegExp(t('wallet.filters.active')), 'radio');
-  await press(page, /Mimo de aniversário/);
+  await pressControl(page, new RegExp(t('wallet.filters.active')), 'radio');
+  await pressControl(page, /Mimo de aniversário/);
   await findText(page, t('wallet.detail.history')).waitFor();
-  await capture('voucher-filled');
+  await captureScreen('voucher-filled');
 
-  await press(page, t('common.back'));
-  await press(page, t('common.tabs.activity'), 'tab');
+  await pressControl(page, t('common.back'));
+  await pressControl(page, t('common.tabs.activity'), 'tab');
   await page.getByText(t('transactions.kinds.issue')).first().waitFor();
-  await capture('activity-filled');
+  await captureScreen('activity-filled');
 
   await context.setOffline(true);
-  await press(page, t('common.tabs.wallet'), 'tab');
-  await capture('wallet-cached-offline');
+  await pressControl(page, t('common.tabs.wallet'), 'tab');
+  await captureScreen('wallet-cached-offline');
 });
 
-test('empty wallet and activity', async ({ page, t, capture, captureQueryStates }) => {
+test('empty wallet and activity', async ({ page, t, captureScreen, captureQueryStates }) => {
   const user = await createUser(null);
   await captureQueryStates('wallet', { path: '/wallet', user, apiPath: '/vouchers' });
   await openApp(page, '/wallet', user);
   await findText(page, t('wallet.empty.wallet')).waitFor();
-  await capture('wallet-empty');
+  await captureScreen('wallet-empty');
 
-  await press(page, t('common.tabs.activity'), 'tab');
+  await pressControl(page, t('common.tabs.activity'), 'tab');
   await findText(page, t('wallet.activity.empty')).waitFor();
-  await capture('activity-empty');
+  await captureScreen('activity-empty');
 });
 
-test('a restricted voucher with long names', async ({ page, t, capture }) => {
+test('a restricted voucher with long names', async ({ page, t, captureScreen }) => {
   const rules = { weekdays: [1, 3, 5], minSpendCents: LARGE_AMOUNT_CENTS, singleUse: true };
   const names = { businessName: LONG_NAME, campaignFields: { name: LONG_NAME } };
   const { customer, voucher } = await createVoucherScenario(
@@ -50,11 +50,11 @@ test('a restricted voucher with long names', async ({ page, t, capture }) => {
   );
   await openApp(page, `/vouchers/${voucher.id}`, customer);
   await findText(page, t('errors.codes.presentation_restricted')).waitFor();
-  await capture('voucher-restricted-long');
+  await captureScreen('voucher-restricted-long');
 
   await page.goto('/activity');
   await findText(page, LONG_NAME).waitFor();
-  await capture('activity-long');
+  await captureScreen('activity-long');
 });
 
 test('loading, error and offline states', async ({ captureQueryStates }) => {
@@ -66,13 +66,13 @@ test('loading, error and offline states', async ({ captureQueryStates }) => {
   await captureQueryStates('voucher', { path: voucherPath, user: await createUser(), apiPath: voucherPath });
 });
 
-test('a long history', async ({ page, t, capture }) => {
+test('a long history', async ({ page, t, captureScreen }) => {
   const { customer, voucher, redeem } = await createVoucherScenario();
   for (let count = 0; count < 21; count += 1) await redeem(150);
   await openApp(page, `/vouchers/${voucher.id}`, customer);
   await findText(page, t('wallet.detail.wholeHistory')).scrollIntoViewIfNeeded();
-  await capture('voucher-history-link');
+  await captureScreen('voucher-history-link');
 
-  await press(page, t('wallet.detail.wholeHistory'));
-  await capture('voucher-history');
+  await pressControl(page, t('wallet.detail.wholeHistory'));
+  await captureScreen('voucher-history');
 });

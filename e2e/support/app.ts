@@ -32,7 +32,7 @@ export function findText(page, text) {
   return page.getByText(text, { exact: true }).filter({ visible: true }).first();
 }
 
-export function press(page, name, role = 'button') {
+export function pressControl(page, name, role = 'button') {
   return page.getByRole(role, { name, exact: true }).last().click();
 }
 
@@ -42,7 +42,7 @@ export function fillField(page, label, text) {
 
 export async function signInByCode(page, email) {
   await fillField(page, 'E-mail', email);
-  await press(page, 'Send code');
+  await pressControl(page, 'Send code');
   await expect(findText(page, 'Check your e-mail')).toBeVisible();
   await fillField(page, '6-digit code', await readSignInCode(email));
 }

@@ -12,7 +12,7 @@ export const test = baseTest.extend({
   t: ({ locale }, use) => use(createTranslator(locale === 'pt-BR' ? 'pt-BR' : 'en').t),
 
   /** Saves screenshots/<project>/<name>.png, and fails the test on a serious accessibility violation. */
-  capture: ({ page }, use, { project }) =>
+  captureScreen: ({ page }, use, { project }) =>
     use(async (name) => {
       await page.evaluate(() => document.fonts.ready);
       // Lets sheets and screen transitions finish.
@@ -26,7 +26,7 @@ export const test = baseTest.extend({
     }),
 
   /** Captures a data screen while `apiPath` is loading, failing and unreachable, before any data is cached. */
-  captureQueryStates: ({ page, t, capture }, use) =>
+  captureQueryStates: ({ page, t, captureScreen }, use) =>
     use(async (name, { path, user, apiPath }) => {
       const isTarget = (url) => url.origin === API_URL && url.pathname === apiPath;
       const headers = { 'access-control-allow-origin': '*' };
@@ -43,7 +43,7 @@ export const test = baseTest.extend({
         await page.route(isTarget, handleRoute);
         await openApp(page, path, user);
         await indicator.filter({ visible: true }).first().waitFor();
-        await capture(`${name}-${state}`);
+        await captureScreen(`${name}-${state}`);
       }
       // Leaves the app first: removing the routes lets the request that is still loading through.
       await page.goto('about:blank');

@@ -1,7 +1,7 @@
 import { screen } from 'expo-router/testing-library';
 import { Switch } from 'react-native';
 import { addRepresentative } from '@/dev/fake-api/records';
-import { advanceTime, createScenario, press, setOnline, typeText } from '../support/app';
+import { advanceTime, createScenario, pressControl, setOnline, typeText } from '../support/app';
 import { setSwitch } from '../support/forms';
 import { neverRespond, respondWithError, respondWithJson } from '../support/services';
 
@@ -28,8 +28,8 @@ test('Switch profile opens the chosen business', async () => {
   const { owner, launchApp } = createScenario();
   const app = await launchApp('/account', { id: owner.userId });
 
-  await press(/Switch profile/);
-  await press(/Café Aurora/, 'radio');
+  await pressControl(/Switch profile/);
+  await pressControl(/Café Aurora/, 'radio');
 
   expect(app.getPathname()).toBe('/business/dashboard');
 });
@@ -43,7 +43,7 @@ test.each([
   const { owner, launchApp } = createScenario();
   const app = await launchApp('/business/account', owner);
 
-  await press(name);
+  await pressControl(name);
 
   expect(app.getPathname()).toBe(expectedPathname);
 });
@@ -65,7 +65,7 @@ describe('details', () => {
     const scenario = createScenario();
     scenario.customer.phone = '+5531988880000';
     const app = await scenario.launchApp('/account', scenario.customer);
-    await press(/Marina Souza/);
+    await pressControl(/Marina Souza/);
     return { ...scenario, app };
   }
 
@@ -73,7 +73,7 @@ describe('details', () => {
     const { app } = await openDetails();
     await typeText('Name', 'Marina Lima');
 
-    await press('Save');
+    await pressControl('Save');
 
     expect(app.getPathname()).toBe('/account');
     expect(screen.getByText('Marina Lima')).toBeOnTheScreen();
@@ -83,7 +83,7 @@ describe('details', () => {
     const { customer } = await openDetails();
     await typeText('Phone (optional)', ' ');
 
-    await press('Save');
+    await pressControl('Save');
 
     expect(customer.phone).toBeNull();
   });
@@ -92,7 +92,7 @@ describe('details', () => {
     const { device } = await openDetails();
     await typeText('Name', ' ');
 
-    await press('Save');
+    await pressControl('Save');
 
     expect(screen.getByText('Fill this in.')).toBeOnTheScreen();
     expect(device.requests).not.toContain('PATCH /me');
@@ -106,7 +106,7 @@ describe('details', () => {
     );
     await typeText('Phone (optional)', '(31) 8888-0000');
 
-    await press('Save');
+    await pressControl('Save');
 
     expect(screen.getByText(/Add the ninth digit/)).toBeOnTheScreen();
     expect(screen.queryByText(/Businesses can find you/)).toBeNull();
@@ -117,7 +117,7 @@ describe('details', () => {
     await typeText('Name', 'Marina Lima');
     await setOnline(device, false);
 
-    await press('Save');
+    await pressControl('Save');
 
     expect(screen.getByText('You are offline.')).toBeOnTheScreen();
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Marina Lima');
@@ -127,7 +127,7 @@ describe('details', () => {
     await openDetails();
     await typeText('Name', 'Marina Lima');
 
-    await press('Back');
+    await pressControl('Back');
 
     expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
   });
@@ -138,8 +138,8 @@ describe('preferences', () => {
     const { customer, launchApp } = createScenario();
     await launchApp('/account', customer);
 
-    await press(/Language/);
-    await press('Português (Brasil)', 'radio');
+    await pressControl(/Language/);
+    await pressControl('Português (Brasil)', 'radio');
 
     expect(screen.getByText('Exportar meus dados')).toBeOnTheScreen();
     expect(customer.locale).toBe('pt-BR');
@@ -175,7 +175,7 @@ describe('export', () => {
     device.intercept('GET /me/export', respondWithJson(dataExport));
     const app = await launchApp('/account', customer);
 
-    await press(/Export my data/);
+    await pressControl(/Export my data/);
 
     const [{ name, content }] = app.services.files.shareFile.mock.lastCall;
     expect([name, JSON.parse(content)]).toEqual(['valinho-2027-03-10.json', dataExport]);
@@ -186,7 +186,7 @@ describe('export', () => {
     await launchApp('/account', customer);
     await setOnline(device, false);
 
-    await press(/Export my data/);
+    await pressControl(/Export my data/);
 
     expect(screen.getByText('You are offline.')).toBeOnTheScreen();
   });
@@ -197,8 +197,8 @@ describe('sign-out', () => {
     const { state, customer, launchApp } = createScenario();
     const app = await launchApp('/account', customer);
 
-    await press('Sign out');
-    await press('Yes, sign out');
+    await pressControl('Sign out');
+    await pressControl('Yes, sign out');
 
     expect(app.getPathname()).toBe('/sign-in');
     expect(state.userIdsByToken.size).toBe(0);
@@ -209,8 +209,8 @@ describe('sign-out', () => {
     const app = await launchApp('/account', customer);
     await setOnline(device, false);
 
-    await press('Sign out');
-    await press('Yes, sign out');
+    await pressControl('Sign out');
+    await pressControl('Yes, sign out');
 
     expect(app.getPathname()).toBe('/sign-in');
     expect(device.secureItems.has('sessionToken')).toBe(false);
@@ -225,7 +225,7 @@ describe('sign-out', () => {
       sentAt: 0,
     });
 
-    await press('Sign out');
+    await pressControl('Sign out');
 
     expect(screen.getByText(/A debit has no confirmed result yet/)).toBeOnTheScreen();
   });
@@ -235,8 +235,8 @@ describe('sign-out', () => {
     device.intercept('POST /auth/sign-out-everywhere', () => new Response(null, { status: 204 }));
     const app = await launchApp('/account', customer);
 
-    await press(/Sign out everywhere/);
-    await press('Sign out of all');
+    await pressControl(/Sign out everywhere/);
+    await pressControl('Sign out of all');
 
     expect(app.getPathname()).toBe('/sign-in');
   });
@@ -246,8 +246,8 @@ describe('sign-out', () => {
     const app = await launchApp('/account', customer);
     await setOnline(device, false);
 
-    await press(/Sign out everywhere/);
-    await press('Sign out of all');
+    await pressControl(/Sign out everywhere/);
+    await pressControl('Sign out of all');
 
     expect(app.getPathname()).toBe('/account');
     expect(screen.getByText('You are offline.')).toBeOnTheScreen();

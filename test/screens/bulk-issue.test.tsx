@@ -1,5 +1,5 @@
 import { screen } from 'expo-router/testing-library';
-import { advanceTime, createScenario, press, setOnline, typeText } from '../support/app';
+import { advanceTime, createScenario, pressControl, setOnline, typeText } from '../support/app';
 import { neverRespond, respondWithError, respondWithJson } from '../support/services';
 
 const PREVIEW = {
@@ -35,14 +35,14 @@ async function openBulkIssue(previewFields = {}) {
 }
 
 async function reviewPastedList() {
-  await press('Paste addresses', 'radio');
+  await pressControl('Paste addresses', 'radio');
   await typeText('E-mail addresses', 'davi@example.com');
-  await press('Review list');
+  await pressControl('Review list');
 }
 
 async function confirmIssue() {
-  await press('Issue 2,000 vouchers');
-  await press(/Issue R\$\s12,345.00/);
+  await pressControl('Issue 2,000 vouchers');
+  await pressControl(/Issue R\$\s12,345.00/);
 }
 
 describe('the list', () => {
@@ -51,8 +51,8 @@ describe('the list', () => {
     const bytes = new Uint8Array([0x65, 0xe7, 0xe3, 0x0d]);
     files.pickFile.mockResolvedValue({ name: 'clientes.csv', bytes });
 
-    await press(/Choose a file/);
-    await press('Review list');
+    await pressControl(/Choose a file/);
+    await pressControl('Review list');
 
     expect(api.previews[0].headers.get('Content-Type')).toBe('text/csv');
     expect([...new Uint8Array(await api.previews[0].arrayBuffer())]).toEqual([...bytes]);
@@ -66,8 +66,8 @@ describe('the list', () => {
     const { api, files } = await openBulkIssue();
     files.pickFile.mockImplementation(pickFile);
 
-    await press(/Choose a file/);
-    await press('Review list');
+    await pressControl(/Choose a file/);
+    await pressControl('Review list');
 
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
     expect(api.previews).toEqual([]);
@@ -75,7 +75,7 @@ describe('the list', () => {
 
   test('pasted text is accepted after the missing file was reported', async () => {
     const { api } = await openBulkIssue();
-    await press('Review list');
+    await pressControl('Review list');
 
     await reviewPastedList();
 
@@ -142,7 +142,7 @@ describe('the review', () => {
     await openBulkIssue();
     await reviewPastedList();
 
-    await press('Back');
+    await pressControl('Back');
 
     expect(screen.getByLabelText('E-mail addresses')).toHaveDisplayValue('davi@example.com');
   });
@@ -153,8 +153,8 @@ describe('the issue', () => {
     const { api } = await openBulkIssue();
     await reviewPastedList();
 
-    await press('Issue 2,000 vouchers');
-    await press('Cancel');
+    await pressControl('Issue 2,000 vouchers');
+    await pressControl('Cancel');
 
     expect(api.issues).toEqual([]);
   });
@@ -188,7 +188,7 @@ describe('the issue', () => {
     await advanceTime(10_000);
     api.handleIssue = respondWithJson(RESULT);
 
-    await press('Try again');
+    await pressControl('Try again');
 
     const [firstKey, secondKey] = api.issues.map((request) => request.headers.get('Idempotency-Key'));
     expect(firstKey).toEqual(expect.any(String));
@@ -201,7 +201,7 @@ describe('the issue', () => {
     await reviewPastedList();
     await confirmIssue();
 
-    await press('Close');
+    await pressControl('Close');
 
     expect(screen.getByText('Leave without the confirmation?')).toBeOnTheScreen();
   });

@@ -1,5 +1,5 @@
 import { screen } from 'expo-router/testing-library';
-import { press, setAppState, typeText } from '../support/app';
+import { pressControl, setAppState, typeText } from '../support/app';
 import { dropNextResponse } from '../support/responses';
 import { neverRespond, respondWithError } from '../support/services';
 import { createTeamScenario } from '../support/team';
@@ -17,7 +17,7 @@ describe('creating a business', () => {
   test("opens the new business's Dashboard", async () => {
     await fillForm();
 
-    await press('Create business');
+    await pressControl('Create business');
 
     expect(screen.getByRole('button', { name: 'Switch profile: Studio Onda' })).toBeOnTheScreen();
   });
@@ -25,9 +25,9 @@ describe('creating a business', () => {
   test('sends the picked time zone', async () => {
     const { listMemberships } = await fillForm();
 
-    await press(/^Time zone/);
-    await press(/Acre time/, 'radio');
-    await press('Create business');
+    await pressControl(/^Time zone/);
+    await pressControl(/Acre time/, 'radio');
+    await pressControl('Create business');
 
     expect(listMemberships()).toMatchObject([{ timezone: 'America/Rio_Branco' }]);
   });
@@ -39,7 +39,7 @@ describe('creating a business', () => {
       respondWithError('invalid_request', { field: 'taxId', reason: 'invalid_tax_id' }),
     );
 
-    await press('Create business');
+    await pressControl('Create business');
 
     expect(screen.getByText(/not a valid CPF or CNPJ/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Business name')).toHaveDisplayValue('Studio Onda');
@@ -48,9 +48,9 @@ describe('creating a business', () => {
   test('a retry after a lost answer creates no second business', async () => {
     const { device, listMemberships, getPathname } = await fillForm();
     dropNextResponse(device, 'POST /businesses');
-    await press('Create business');
+    await pressControl('Create business');
 
-    await press('Create business');
+    await pressControl('Create business');
 
     expect(listMemberships()).toHaveLength(1);
     expect(getPathname()).toBe('/business/dashboard');
@@ -76,7 +76,7 @@ describe('settings', () => {
     await openSettings();
 
     await typeText('Business name', 'Padaria Aurora');
-    await press('Save');
+    await pressControl('Save');
 
     expect(screen.getByText('Changes saved.')).toBeOnTheScreen();
   });
@@ -84,9 +84,9 @@ describe('settings', () => {
   test("a new name shows in the Dashboard's header", async () => {
     await openSettings();
     await typeText('Business name', 'Padaria Aurora');
-    await press('Save');
+    await pressControl('Save');
 
-    await press('Back');
+    await pressControl('Back');
 
     expect(screen.getByRole('button', { name: 'Switch profile: Padaria Aurora' })).toBeOnTheScreen();
   });

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 import { addRepresentative, createCampaign, debitVoucher, findOrCreateUser } from '@/dev/fake-api/records';
-import { advanceTime, createScenario, press, setOnline, typeText } from '../support/app';
+import { advanceTime, createScenario, pressControl, setOnline, typeText } from '../support/app';
 import { neverRespond, respondWithError } from '../support/services';
 
 const LIST = '/business/vouchers';
@@ -56,7 +56,7 @@ describe('the Vouchers list', () => {
   test('filters by state', async () => {
     await launchList();
 
-    await press('Expired', 'radio');
+    await pressControl('Expired', 'radio');
 
     expect(listNames()).toEqual(['João P.']);
   });
@@ -64,20 +64,20 @@ describe('the Vouchers list', () => {
   test('filters by campaign', async () => {
     await launchList();
 
-    await press('Filter by campaign: All campaigns');
-    await press('Gift card', 'radio');
+    await pressControl('Filter by campaign: All campaigns');
+    await pressControl('Gift card', 'radio');
 
     expect(listNames()).toEqual(['João P.']);
   });
 
   test('Show all vouchers clears the search and both filters', async () => {
     await launchList();
-    await press('Filter by campaign: All campaigns');
-    await press('Gift card', 'radio');
-    await press('Active', 'radio');
+    await pressControl('Filter by campaign: All campaigns');
+    await pressControl('Gift card', 'radio');
+    await pressControl('Active', 'radio');
     await searchFor('nobody');
 
-    await press('Show all vouchers');
+    await pressControl('Show all vouchers');
     await advanceTime(250);
 
     expect(listNames()).toEqual(['João P.', 'Marina S.']);
@@ -99,7 +99,7 @@ describe('the Vouchers list', () => {
     const { device, voucher } = await launchList();
     device.intercept(`GET ${LIST}/${voucher.id}`, neverRespond);
 
-    await press(/Marina S\./);
+    await pressControl(/Marina S\./);
 
     expect(screen.getByRole('img', { name: /Birthday treat, R\$\s50.00/ })).toBeOnTheScreen();
   });
@@ -141,7 +141,7 @@ describe('the voucher view', () => {
     for (let debitCount = 0; debitCount < 20; debitCount++) addDebit(100);
     await openVoucher();
 
-    await press('Show older');
+    await pressControl('Show older');
 
     expect(screen.getByText('Issued')).toBeOnTheScreen();
     expect(screen.queryByText('Show older')).toBeNull();
@@ -173,8 +173,8 @@ describe('the voucher view', () => {
     addDebit(2000);
     await openVoucher();
 
-    await press('Cancel voucher');
-    await press('Cancel voucher of R$ 30.00');
+    await pressControl('Cancel voucher');
+    await pressControl('Cancel voucher of R$ 30.00');
 
     expect(screen.getByRole('img', { name: /Cancelled/ })).toBeOnTheScreen();
     expect(screen.queryByText(/Cancel voucher|Customer can present it/)).toBeNull();
@@ -184,8 +184,8 @@ describe('the voucher view', () => {
     const { voucher, openVoucher } = createVoucherScenario();
     await openVoucher();
 
-    await press('Cancel voucher');
-    await press('Keep voucher');
+    await pressControl('Cancel voucher');
+    await pressControl('Keep voucher');
 
     expect(voucher.status).toBe('active');
   });
@@ -203,10 +203,10 @@ describe('the voucher view', () => {
     const { addDebit, openVoucher } = createVoucherScenario({ rules: { singleUse: true } });
     addDebit(2000);
     await openVoucher();
-    await press(/^Used/);
-    await press('Undo debit');
+    await pressControl(/^Used/);
+    await pressControl('Undo debit');
 
-    await press('Undo debit of R$ 20.00');
+    await pressControl('Undo debit of R$ 20.00');
 
     expect(screen.getByRole('img', { name: /Birthday treat, R\$\s50.00, Food/ })).toBeOnTheScreen();
   });

@@ -1,6 +1,6 @@
 import { screen } from 'expo-router/testing-library';
 import { completeRules } from '@/dev/fake-api/records';
-import { createScenario, press, setOnline, typeText } from '../support/app';
+import { createScenario, pressControl, setOnline, typeText } from '../support/app';
 import { pickDate, setSwitch } from '../support/forms';
 import { dropNextResponse } from '../support/responses';
 import { respondWithError } from '../support/services';
@@ -24,7 +24,7 @@ async function openNewCampaign() {
   const scenario = createScenario();
   scenario.state.campaigns = [];
   const app = await scenario.launchApp('/business/campaigns', scenario.owner);
-  await press('New campaign');
+  await pressControl('New campaign');
   await typeText('Name', ' Gift card ');
   await typeText('Default value', '100');
   return { ...scenario, ...app };
@@ -44,7 +44,7 @@ describe('a new campaign', () => {
   ])('"%s" creates it as %s and opens its page', async (label, status) => {
     const { state, getPathname } = await openNewCampaign();
 
-    await press(label);
+    await pressControl(label);
 
     expect(state.campaigns).toMatchObject([{ name: 'Gift card', defaultValueCents: 10000, status }]);
     expect(getPathname()).toBe(`/business/campaigns/${state.campaigns[0].id}`);
@@ -52,15 +52,15 @@ describe('a new campaign', () => {
 
   test('saves every field', async () => {
     const { state } = await openNewCampaign();
-    await press('Use another color');
+    await pressControl('Use another color');
     await typeText('Color code', '123abc');
-    await press(/^Category:/);
-    await press('Other', 'radio');
+    await pressControl(/^Category:/);
+    await pressControl('Other', 'radio');
     await typeText('Category name', 'Pet shop');
-    await press('After some days', 'radio');
+    await pressControl('After some days', 'radio');
     await typeText('Days of validity', '45');
-    await press('Sunday', 'checkbox');
-    await press('Saturday', 'checkbox');
+    await pressControl('Sunday', 'checkbox');
+    await pressControl('Saturday', 'checkbox');
     await typeText('Minimum spend', '25,00');
     await typeText('Maximum per use', '20.00');
     await setSwitch('Single use', true);
@@ -69,7 +69,7 @@ describe('a new campaign', () => {
     await pickDate('Starts', '2027-03-15');
     await pickDate('Ends', '2027-03-31');
 
-    await press('Activate');
+    await pressControl('Activate');
 
     expect(state.campaigns).toMatchObject([{ ...SETTINGS, startsAt: '2027-03-15', endsAt: '2027-03-31' }]);
   });
@@ -77,7 +77,7 @@ describe('a new campaign', () => {
   test('is previewed as a ticket while it is typed', async () => {
     await openNewCampaign();
 
-    await press('After some days', 'radio');
+    await pressControl('After some days', 'radio');
 
     const name = 'Café Aurora, Gift card, R$ 100.00, Gift, Valid for 90 days';
     expect(screen.getByRole('img', { name })).toBeOnTheScreen();
@@ -85,11 +85,11 @@ describe('a new campaign', () => {
 
   test('keeps only the selected kind of expiry', async () => {
     const { state } = await openNewCampaign();
-    await press('On a date', 'radio');
+    await pressControl('On a date', 'radio');
     await pickDate('Last valid day', '2027-03-31');
-    await press('After some days', 'radio');
+    await pressControl('After some days', 'radio');
 
-    await press('Activate');
+    await pressControl('Activate');
 
     expect(state.campaigns).toMatchObject([{ validityDays: 90, rules: { expiryDate: null } }]);
   });
@@ -97,9 +97,9 @@ describe('a new campaign', () => {
   test('is created once when the retry follows a lost response', async () => {
     const { state, device, getPathname } = await openNewCampaign();
     dropNextResponse(device, 'POST /campaigns');
-    await press('Activate');
+    await pressControl('Activate');
 
-    await press('Activate');
+    await pressControl('Activate');
 
     expect(state.campaigns).toHaveLength(1);
     expect(getPathname()).toBe(`/business/campaigns/${state.campaigns[0].id}`);
@@ -108,12 +108,12 @@ describe('a new campaign', () => {
   test('is created once when a refusal comes between the lost response and the retry', async () => {
     const { state, device } = await openNewCampaign();
     dropNextResponse(device, 'POST /campaigns');
-    await press('Activate');
+    await pressControl('Activate');
     const removeInterceptor = device.intercept('POST /campaigns', respondWithError('rate_limited'));
-    await press('Activate');
+    await pressControl('Activate');
     removeInterceptor();
 
-    await press('Activate');
+    await pressControl('Activate');
 
     expect(state.campaigns).toHaveLength(1);
   });
@@ -122,7 +122,7 @@ describe('a new campaign', () => {
     const { device } = await openNewCampaign();
     await setOnline(device, false);
 
-    await press('Activate');
+    await pressControl('Activate');
 
     expect(screen.getByText('You are offline.')).toBeOnTheScreen();
     expect(screen.getByLabelText('Name')).toHaveDisplayValue(' Gift card ');
@@ -131,7 +131,7 @@ describe('a new campaign', () => {
   test('asks before it is discarded', async () => {
     await openNewCampaign();
 
-    await press('Close');
+    await pressControl('Close');
 
     expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
   });
@@ -141,14 +141,14 @@ describe('validation', () => {
   test.each([
     ['Give the campaign a name.', () => typeText('Name', '  ')],
     ['Enter a value above zero.', () => typeText('Default value', '')],
-    ['Pick the last valid day.', () => press('On a date', 'radio')],
+    ['Pick the last valid day.', () => pressControl('On a date', 'radio')],
     [
       'Enter a hex code, like #1A2B3C.',
-      () => press('Use another color').then(() => typeText('Color code', '#12')),
+      () => pressControl('Use another color').then(() => typeText('Color code', '#12')),
     ],
     [
       'Enter a whole number of days from 1 to 3650.',
-      () => press('After some days', 'radio').then(() => typeText('Days of validity', '1,5')),
+      () => pressControl('After some days', 'radio').then(() => typeText('Days of validity', '1,5')),
     ],
     [
       'The campaign cannot end before it starts.',
@@ -158,7 +158,7 @@ describe('validation', () => {
     const { state } = await openNewCampaign();
     await enterInvalidValue();
 
-    await press('Activate');
+    await pressControl('Activate');
 
     expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
     expect(state.campaigns).toEqual([]);
@@ -166,11 +166,11 @@ describe('validation', () => {
 
   test('ignores the error of a field that is no longer shown', async () => {
     const { state } = await openNewCampaign();
-    await press('On a date', 'radio');
-    await press('Activate');
-    await press('Never', 'radio');
+    await pressControl('On a date', 'radio');
+    await pressControl('Activate');
+    await pressControl('Never', 'radio');
 
-    await press('Activate');
+    await pressControl('Activate');
 
     expect(state.campaigns).toHaveLength(1);
   });
@@ -189,7 +189,7 @@ describe('validation', () => {
     const details = { field: 'endsAt', reason: 'ends_before_start' };
     device.intercept('POST /campaigns', respondWithError('invalid_request', details));
 
-    await press('Activate');
+    await pressControl('Activate');
 
     expect(screen.getAllByText('The campaign cannot end before it starts.')).toHaveLength(2);
   });
@@ -198,10 +198,10 @@ describe('validation', () => {
 describe('an existing campaign', () => {
   test('keeps its other settings when the name changes', async () => {
     const { campaign } = await openCampaignPage(SETTINGS);
-    await press('Edit');
+    await pressControl('Edit');
     await typeText('Name', 'Anniversary');
 
-    await press('Save changes');
+    await pressControl('Save changes');
 
     expect(campaign).toMatchObject({ ...SETTINGS, name: 'Anniversary', status: 'active' });
     expect(screen.getByRole('heading', { name: 'Anniversary' })).toBeOnTheScreen();
@@ -209,10 +209,10 @@ describe('an existing campaign', () => {
 
   test('can lose its end date', async () => {
     const { campaign } = await openCampaignPage({ endsAt: '2027-03-31' });
-    await press('Edit');
-    await press('Clear: Ends');
+    await pressControl('Edit');
+    await pressControl('Clear: Ends');
 
-    await press('Save changes');
+    await pressControl('Save changes');
 
     expect(campaign.endsAt).toBeNull();
   });
@@ -224,9 +224,9 @@ describe('an existing campaign', () => {
       startsAt: '2027-01-01',
       endsAt: '2027-01-31',
     });
-    await press('Duplicate');
+    await pressControl('Duplicate');
 
-    await press('Save draft');
+    await pressControl('Save draft');
 
     expect(state.campaigns[1]).toMatchObject({
       ...SETTINGS,

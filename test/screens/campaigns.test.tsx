@@ -1,6 +1,6 @@
 import { screen } from 'expo-router/testing-library';
 import { addRepresentative, completeRules, createCampaign, debitVoucher } from '@/dev/fake-api/records';
-import { createScenario, press, setOnline } from '../support/app';
+import { createScenario, pressControl, setOnline } from '../support/app';
 import { neverRespond, respondWithError } from '../support/services';
 
 const LIST_PATH = '/business/campaigns';
@@ -10,7 +10,7 @@ async function openCampaign(campaignFields = {}) {
   const scenario = createScenario();
   Object.assign(scenario.campaign, campaignFields);
   const app = await scenario.launchApp(LIST_PATH, scenario.owner);
-  await press(/Birthday treat/);
+  await pressControl(/Birthday treat/);
   return { ...scenario, ...app };
 }
 
@@ -32,7 +32,7 @@ describe('the list', () => {
     createCampaign(state, owner, DRAFT);
     await launchApp(LIST_PATH, owner);
 
-    await press('Drafts', 'radio');
+    await pressControl('Drafts', 'radio');
 
     expect(screen.getByText('Winter')).toBeOnTheScreen();
     expect(screen.queryByText('Birthday treat')).toBeNull();
@@ -43,7 +43,7 @@ describe('the list', () => {
     state.campaigns = [];
     const { getPathname } = await launchApp(LIST_PATH, owner);
 
-    await press('Create a campaign');
+    await pressControl('Create a campaign');
 
     expect(getPathname()).toBe('/business/campaign-editor');
   });
@@ -54,7 +54,7 @@ describe('the list', () => {
     await launchApp(LIST_PATH, owner);
     removeInterceptor();
 
-    await press('Try again');
+    await pressControl('Try again');
 
     expect(screen.getByText('Birthday treat')).toBeOnTheScreen();
   });
@@ -66,7 +66,7 @@ describe("a campaign's page", () => {
     device.intercept(`GET /campaigns/${campaign.id}`, neverRespond);
     await launchApp(LIST_PATH, owner);
 
-    await press(/Birthday treat/);
+    await pressControl(/Birthday treat/);
 
     expect(screen.getByText('Usage rules')).toBeOnTheScreen();
   });
@@ -97,7 +97,7 @@ describe("a campaign's page", () => {
     const member = addRepresentative(state, owner, customer, { permissions: ['campaigns'] });
     await launchApp(`${LIST_PATH}/${campaign.id}`, member);
 
-    await press('More actions');
+    await pressControl('More actions');
 
     expect(screen.getByRole('button', { name: /Duplicate/ })).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: /^Issue (voucher|to many)/ })).toBeNull();
@@ -107,7 +107,7 @@ describe("a campaign's page", () => {
     const { state, owner } = await openCampaign();
     createCampaign(state, owner, { ...DRAFT, status: 'active' });
 
-    await press('Issue voucher');
+    await pressControl('Issue voucher');
 
     expect(screen.getByRole('button', { name: 'Campaign: Birthday treat' })).toBeOnTheScreen();
   });
@@ -115,8 +115,8 @@ describe("a campaign's page", () => {
   test('leads to bulk issue', async () => {
     const { getPathname } = await openCampaign();
 
-    await press('More actions');
-    await press(/Issue to many customers/);
+    await pressControl('More actions');
+    await pressControl(/Issue to many customers/);
 
     expect(getPathname()).toBe('/business/bulk-issue');
   });
@@ -124,7 +124,7 @@ describe("a campaign's page", () => {
   test('activates a draft', async () => {
     await openCampaign({ status: 'draft' });
 
-    await press('Activate');
+    await pressControl('Activate');
 
     expect(screen.getByRole('button', { name: 'Issue voucher' })).toBeOnTheScreen();
   });
@@ -133,7 +133,7 @@ describe("a campaign's page", () => {
     const { campaign, device } = await openCampaign({ status: 'draft' });
     device.intercept(`PATCH /campaigns/${campaign.id}`, respondWithError('invalid_state'));
 
-    await press('Activate');
+    await pressControl('Activate');
 
     expect(screen.getByText(/This has changed in the meantime/)).toBeOnTheScreen();
   });
@@ -143,20 +143,20 @@ describe("a campaign's page", () => {
     ['Cancel', 'active'],
   ])('after "%s" in the closing dialog the campaign is %s', async (answer, expectedStatus) => {
     const { campaign } = await openCampaign();
-    await press('More actions');
-    await press(/Close campaign/);
+    await pressControl('More actions');
+    await pressControl(/Close campaign/);
 
-    await press(answer);
+    await pressControl(answer);
 
     expect(campaign.status).toBe(expectedStatus);
   });
 
   test('deletes a draft and returns to the list', async () => {
     await openCampaign({ status: 'draft' });
-    await press('More actions');
-    await press('Delete draft');
+    await pressControl('More actions');
+    await pressControl('Delete draft');
 
-    await press('Delete draft');
+    await pressControl('Delete draft');
 
     expect(screen.getByText('No campaigns yet')).toBeOnTheScreen();
   });

@@ -1,6 +1,6 @@
 import { screen } from 'expo-router/testing-library';
 import { addRepresentative, debitVoucher, findOrCreateUser } from '@/dev/fake-api/records';
-import { advanceTime, createScenario, press, setOnline } from '../support/app';
+import { advanceTime, createScenario, pressControl, setOnline } from '../support/app';
 import { respondWithError } from '../support/services';
 
 const DASHBOARD = '/business/dashboard';
@@ -40,7 +40,7 @@ describe('Dashboard', () => {
     const { owner, launchApp } = createTillScenario();
     await launchApp(DASHBOARD, owner);
 
-    await press('Monday, R$ 7.00, 1 use', 'radio');
+    await pressControl('Monday, R$ 7.00, 1 use', 'radio');
 
     expect(screen.getByRole('button', { name: 'Validated on 8 Mar 2027, R$ 7.00, 1 use' })).toBeOnTheScreen();
   });
@@ -48,9 +48,9 @@ describe('Dashboard', () => {
   test("tapping the total opens that day's transactions", async () => {
     const { owner, launchApp } = createTillScenario();
     await launchApp(DASHBOARD, owner);
-    await press(/^Monday/, 'radio');
+    await pressControl(/^Monday/, 'radio');
 
-    await press(/^Validated on/);
+    await pressControl(/^Validated on/);
 
     expect(screen.getByText('Mon, 8 Mar 2027')).toBeOnTheScreen();
   });
@@ -112,7 +112,7 @@ describe('Dashboard', () => {
     state.campaigns = statuses.map((status) => ({ ...campaign, status }));
     const { getPathname } = await launchApp(DASHBOARD, owner);
 
-    await press(label);
+    await pressControl(label);
 
     expect(getPathname()).toBe(expectedPath);
   });
@@ -136,7 +136,7 @@ describe("the day's transactions", () => {
     const { owner, launchApp } = createTillScenario();
     await launchApp(TRANSACTIONS, owner);
 
-    await press('Caio Ribeiro');
+    await pressControl('Caio Ribeiro');
 
     expect(listRows()).toHaveLength(1);
     expect(listRows()[0]).toHaveTextContent(/Caio Ribeiro/);
@@ -146,7 +146,7 @@ describe("the day's transactions", () => {
     const { owner, launchApp } = createTillScenario();
     await launchApp(TRANSACTIONS, owner);
 
-    await press('Issued', 'radio');
+    await pressControl('Issued', 'radio');
 
     expect(listRows()).toHaveLength(1);
     expect(listRows()[0]).toHaveTextContent(/\+R\$\s50.00/);
@@ -156,7 +156,7 @@ describe("the day's transactions", () => {
     const { owner, launchApp } = createTillScenario();
     await launchApp(TRANSACTIONS, owner);
 
-    await press('Previous day');
+    await pressControl('Previous day');
 
     expect(screen.getByText('Tue, 9 Mar 2027')).toBeOnTheScreen();
     expect(screen.getByText('No transactions on this day')).toBeOnTheScreen();
@@ -183,11 +183,11 @@ describe("the day's transactions", () => {
   test('undoing a debit sends the reason and lowers the total', async () => {
     const { state, cashier, launchApp } = createTillScenario();
     await launchApp(TRANSACTIONS, cashier);
-    await press(/Marina S\./);
-    await press('Undo debit');
-    await press('Sale cancelled', 'radio');
+    await pressControl(/Marina S\./);
+    await pressControl('Undo debit');
+    await pressControl('Sale cancelled', 'radio');
 
-    await press('Undo debit of R$ 20.00');
+    await pressControl('Undo debit of R$ 20.00');
 
     expect(state.transactions.at(-1)).toMatchObject({ type: 'reversal', reason: 'sale_cancelled' });
     expect(screen.getByText('R$ 0.00')).toBeOnTheScreen();
@@ -201,10 +201,10 @@ describe("the day's transactions", () => {
       respondWithError('permission_denied', { reason: 'reversal_window_ended' }),
     );
     await launchApp(TRANSACTIONS, cashier);
-    await press('−R$ 1.00');
-    await press('Undo debit');
+    await pressControl('−R$ 1.00');
+    await pressControl('Undo debit');
 
-    await press('Undo debit of R$ 1.00');
+    await pressControl('Undo debit of R$ 1.00');
 
     expect(screen.getByText('After 15 minutes only the owner can undo a debit.')).toBeOnTheScreen();
   });
@@ -213,7 +213,7 @@ describe("the day's transactions", () => {
     const { owner, launchApp } = createTillScenario();
     await launchApp(`${TRANSACTIONS}?date=2027-03-08`, owner);
 
-    await press(/Marina S\./);
+    await pressControl(/Marina S\./);
 
     expect(screen.getByText(/^A debit can be undone on the same day/)).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Undo debit' })).toBeNull();

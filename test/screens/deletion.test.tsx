@@ -1,6 +1,6 @@
 import { screen } from 'expo-router/testing-library';
 import { serializeAccount } from '@/dev/fake-api/serializers';
-import { createScenario, press } from '../support/app';
+import { createScenario, pressControl } from '../support/app';
 import { respondWithError, respondWithJson } from '../support/services';
 
 describe('the deletion request', () => {
@@ -8,8 +8,8 @@ describe('the deletion request', () => {
     const scenario = createScenario();
     scenario.issueVoucher();
     const app = await scenario.launchApp('/account', scenario.customer);
-    await press('Request deletion of my data');
-    await press('Request deletion');
+    await pressControl('Request deletion of my data');
+    await pressControl('Request deletion');
     return { ...scenario, app };
   }
 
@@ -22,7 +22,7 @@ describe('the deletion request', () => {
   test('cancelling the dialog requests nothing', async () => {
     const { customer } = await openDialog();
 
-    await press('Cancel');
+    await pressControl('Cancel');
 
     expect(customer.deletionRequestedAt).toBeNull();
   });
@@ -30,7 +30,7 @@ describe('the deletion request', () => {
   test('confirming shows the pending notice with its date', async () => {
     await openDialog();
 
-    await press('Delete and lose R$ 50.00');
+    await pressControl('Delete and lose R$ 50.00');
 
     expect(screen.getByRole('heading', { name: 'Deletion requested' })).toBeOnTheScreen();
     expect(screen.getByText(/You can keep your account before 24 Mar 2027/)).toBeOnTheScreen();
@@ -40,7 +40,7 @@ describe('the deletion request', () => {
     const { device } = await openDialog();
     device.intercept('POST /me/deletion-request', respondWithError('service_unavailable'));
 
-    await press('Delete and lose R$ 50.00');
+    await pressControl('Delete and lose R$ 50.00');
 
     expect(screen.getByText(/Valinho is unavailable/)).toBeOnTheScreen();
   });
@@ -53,7 +53,7 @@ describe('the deletion request', () => {
     });
     await launchApp(url, customer);
 
-    await press('Keep my account');
+    await pressControl('Keep my account');
 
     expect(customer.deletionRequestedAt).toBeNull();
     expect(screen.queryByText('Deletion requested')).toBeNull();
@@ -95,17 +95,17 @@ describe('an owned business', () => {
     device.intercept('POST /business/transfer', () => changeMembership({ role: 'representative' }));
     device.intercept('POST /business/close', () => changeMembership({ status: 'revoked' }));
     const app = await launchApp('/business/account', owner);
-    await press('Request deletion of my data');
-    await press(/Café Aurora/);
+    await pressControl('Request deletion of my data');
+    await pressControl(/Café Aurora/);
     return { ...scenario, app };
   }
 
   test('once transferred, no longer blocks the request', async () => {
     await openOwnership();
 
-    await press(/Caio Ribeiro/);
-    await press('Transfer business');
-    await press('Done');
+    await pressControl(/Caio Ribeiro/);
+    await pressControl('Transfer business');
+    await pressControl('Done');
 
     expect(screen.getByRole('button', { name: 'Request deletion' })).toBeEnabled();
   });
@@ -117,8 +117,8 @@ describe('an owned business', () => {
       respondWithError('invalid_state', { reason: 'deletion_pending' }),
     );
 
-    await press(/Caio Ribeiro/);
-    await press('Transfer business');
+    await pressControl(/Caio Ribeiro/);
+    await pressControl('Transfer business');
 
     expect(screen.getByText(/being deleted/)).toBeOnTheScreen();
   });
@@ -132,7 +132,7 @@ describe('an owned business', () => {
   test('states the count and the total of its vouchers before closing', async () => {
     await openOwnership();
 
-    await press('Close business');
+    await pressControl('Close business');
 
     expect(screen.getByText(/12 vouchers worth R\$\s480.00 will be cancelled/)).toBeOnTheScreen();
   });
@@ -140,9 +140,9 @@ describe('an owned business', () => {
   test('once closed, no longer blocks the request', async () => {
     await openOwnership();
 
-    await press('Close business');
-    await press('Close and cancel R$ 480.00');
-    await press('Done');
+    await pressControl('Close business');
+    await pressControl('Close and cancel R$ 480.00');
+    await pressControl('Done');
 
     expect(screen.getByRole('button', { name: 'Request deletion' })).toBeEnabled();
   });
@@ -150,10 +150,10 @@ describe('an owned business', () => {
   test('once closed, leaves its owner in the Wallet, with no notice of a removal', async () => {
     const { app } = await openOwnership();
 
-    await press('Close business');
-    await press('Close and cancel R$ 480.00');
-    await press('Done');
-    await press('Back');
+    await pressControl('Close business');
+    await pressControl('Close and cancel R$ 480.00');
+    await pressControl('Done');
+    await pressControl('Back');
 
     expect(app.getPathname()).toBe('/wallet');
     expect(screen.queryByText(/Café Aurora/)).toBeNull();

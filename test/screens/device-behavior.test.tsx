@@ -2,7 +2,7 @@ import { BottomSheetModal } from '@gorhom/bottom-sheet';
 import { act, screen } from 'expo-router/testing-library';
 import { AccessibilityInfo, BackHandler, Keyboard } from 'react-native';
 import { TAB_ROLE } from '@/components/navigation/TabBar';
-import { advanceTime, createScenario, press, setOnline, typeText } from '../support/app';
+import { advanceTime, createScenario, pressControl, setOnline, typeText } from '../support/app';
 import { respondWithError, respondWithJson } from '../support/services';
 import { scanContent } from '../support/validate';
 
@@ -46,7 +46,7 @@ describe('a money field', () => {
 describe('screen readers', () => {
   test('only the focused tab announces that the phone is offline', async () => {
     const { device } = await launchAsCustomer('/wallet');
-    await press('Activity', TAB_ROLE);
+    await pressControl('Activity', TAB_ROLE);
 
     await setOnline(device, false);
 
@@ -75,17 +75,17 @@ test('a dialog closes the keyboard', async () => {
   await launchAsCustomer('/account');
   const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
 
-  await press('Sign out');
+  await pressControl('Sign out');
 
   expect(dismissKeyboard).toHaveBeenCalled();
 });
 
 test("a closed sheet's late dismissal leaves the reopened one open", async () => {
   await launchAsCustomer('/wallet');
-  await press('Switch profile');
+  await pressControl('Switch profile');
   const { onDismiss } = screen.UNSAFE_getByType(BottomSheetModal).props;
-  await press('Close');
-  await press('Switch profile');
+  await pressControl('Close');
+  await pressControl('Switch profile');
 
   act(() => onDismiss());
 
@@ -105,9 +105,9 @@ test("Android's back button returns from a list's problems to the list", async (
   const errors = [{ rowNumber: 1, code: 'invalid_email', cellText: 'davi@' }];
   device.intercept(`POST /campaigns/${campaign.id}/imports`, respondWithJson({ errors }));
   const addBackListener = jest.spyOn(BackHandler, 'addEventListener');
-  await press('Paste addresses', 'radio');
+  await pressControl('Paste addresses', 'radio');
   await typeText('E-mail addresses', 'davi@');
-  await press('Review list');
+  await pressControl('Review list');
 
   act(() => void addBackListener.mock.lastCall[1]());
 

@@ -1,6 +1,6 @@
 import { screen } from 'expo-router/testing-library';
 import { findOrCreateUser } from '@/dev/fake-api/records';
-import { press, typeText } from '../support/app';
+import { pressControl, typeText } from '../support/app';
 import { enterCustomer, openIssue, PHONE, reviewAndConfirm } from '../support/issue';
 import { respondWithError } from '../support/services';
 
@@ -60,7 +60,7 @@ describe('the customer', () => {
       phone: PHONE,
     });
     await enterCustomer('31988880000');
-    await press(/João P\./, 'radio');
+    await pressControl(/João P\./, 'radio');
 
     await reviewAndConfirm();
 
@@ -71,7 +71,7 @@ describe('the customer', () => {
     await openIssue();
     await enterCustomer('31988880000');
 
-    await press('Review');
+    await pressControl('Review');
 
     expect(screen.getByText(/Pick the customer who has this phone/)).toBeOnTheScreen();
   });
@@ -79,10 +79,10 @@ describe('the customer', () => {
   test('is deselected when the phone changes', async () => {
     await openIssue();
     await enterCustomer('31988880000');
-    await press(/Marina S\./, 'radio');
+    await pressControl(/Marina S\./, 'radio');
     await enterCustomer('31988880001');
 
-    await press('Review');
+    await pressControl('Review');
 
     expect(screen.queryByText('Issue this voucher?')).toBeNull();
   });

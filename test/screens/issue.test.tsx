@@ -1,6 +1,6 @@
 import { screen } from 'expo-router/testing-library';
 import { addRepresentative, createCampaign } from '@/dev/fake-api/records';
-import { createScenario, press, setOnline, typeText } from '../support/app';
+import { createScenario, pressControl, setOnline, typeText } from '../support/app';
 import { pickDate, setSwitch } from '../support/forms';
 import { confirmIssue, enterCustomer, openIssue, reviewAndConfirm } from '../support/issue';
 import { dropNextResponse } from '../support/responses';
@@ -30,7 +30,7 @@ describe('issuing', () => {
     await enterCustomer();
     await typeText('Value', '4,35');
 
-    await press('Review');
+    await pressControl('Review');
 
     expect(screen.getByText('for marina@example.com')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Issue R$ 4.35' })).toBeOnTheScreen();
@@ -65,7 +65,7 @@ describe('issuing', () => {
   test('to many customers is one tap away', async () => {
     const { getPathname } = await openIssue();
 
-    await press('Issue to many customers');
+    await pressControl('Issue to many customers');
 
     expect(getPathname()).toBe('/business/bulk-issue');
   });
@@ -75,7 +75,7 @@ describe('issuing', () => {
     await enterCustomer();
     await setOnline(device, false);
 
-    await press('Review');
+    await pressControl('Review');
 
     expect(screen.getByText('You are offline.')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: /^Issue R\$/ })).toBeDisabled();
@@ -121,7 +121,7 @@ describe('a purchase', () => {
   test('suggests no recipient for a replacement', async () => {
     await openIssueForPurchase({ voucherId: 'cancelled-voucher' });
 
-    await press('Review');
+    await pressControl('Review');
 
     expect(screen.getByText('Enter an e-mail address, or a phone with its area code.')).toBeOnTheScreen();
   });
@@ -132,14 +132,14 @@ describe('the campaign', () => {
     openIssue(({ state, owner }) => createCampaign(state, owner, OTHER_CAMPAIGN));
 
   async function selectCampaign(name) {
-    await press(/^Campaign:/);
-    await press(new RegExp(name), 'radio');
+    await pressControl(/^Campaign:/);
+    await pressControl(new RegExp(name), 'radio');
   }
 
   test('must be chosen when there are several', async () => {
     await openWithTwoCampaigns();
 
-    await press('Review');
+    await pressControl('Review');
 
     expect(screen.getByText('Choose a campaign.')).toBeOnTheScreen();
   });
@@ -165,7 +165,7 @@ describe('the campaign', () => {
   test('can be created from here when none is issuing', async () => {
     const { getPathname } = await openIssue(({ campaign }) => (campaign.status = 'draft'));
 
-    await press('Create a campaign');
+    await pressControl('Create a campaign');
 
     expect(getPathname()).toBe('/business/campaign-editor');
   });
@@ -203,8 +203,8 @@ describe('overrides', () => {
 
   test('change the color and the expiry', async () => {
     const { state } = await openCustomizedIssue();
-    await press('Indigo', 'radio');
-    await press('On a date', 'radio');
+    await pressControl('Indigo', 'radio');
+    await pressControl('On a date', 'radio');
     await pickDate('Last valid day', '2027-03-31');
 
     await reviewAndConfirm();
@@ -214,7 +214,7 @@ describe('overrides', () => {
 
   test('are dropped when customizing is turned off', async () => {
     const { state, campaign } = await openCustomizedIssue();
-    await press('Indigo', 'radio');
+    await pressControl('Indigo', 'radio');
     await setSwitch('Customize this voucher', false);
 
     await reviewAndConfirm();

@@ -2,7 +2,7 @@ import { fireEvent, screen } from 'expo-router/testing-library';
 import { FlatList } from 'react-native';
 import { debitVoucher } from '@/dev/fake-api/records';
 import { createPresentToken } from '@/dev/fake-api/routes/redemptions';
-import { advanceTime, createScenario, press, setAppState, typeText } from '../support/app';
+import { advanceTime, createScenario, pressControl, setAppState, typeText } from '../support/app';
 import { enterCustomer, reviewAndConfirm } from '../support/issue';
 import { delayNextResponse, dropNextResponse } from '../support/responses';
 import { respondWithError } from '../support/services';
@@ -14,11 +14,11 @@ describe('Validate', () => {
     const typedVoucher = issueVoucher({ valueCents: 7000 });
     const scannedVoucher = issueVoucher({ valueCents: 3000 });
     await launchApp('/business/validate', owner);
-    await press(/code/);
+    await pressControl(/code/);
     await typeText('Voucher code', typedVoucher.code);
     const releaseResponse = delayNextResponse(device, 'POST /redeem/preview');
-    await press('Find voucher');
-    await press('Back');
+    await pressControl('Find voucher');
+    await pressControl('Back');
     await scanContent(createPresentToken(state, scannedVoucher.id).token);
 
     await releaseResponse();
@@ -31,14 +31,14 @@ describe('Issue voucher', () => {
   async function fillIssueForm() {
     const scenario = createScenario();
     const app = await scenario.launchApp('/business/dashboard', scenario.owner);
-    await press('Issue voucher');
+    await pressControl('Issue voucher');
     await enterCustomer();
     return { ...scenario, ...app };
   }
 
   async function closeSheetAndForm() {
     fireEvent.press(screen.getAllByRole('button', { name: 'Close' }).at(-1));
-    await press('Close');
+    await pressControl('Close');
   }
 
   test('warns, on leaving after a lost answer, that the voucher may exist', async () => {
@@ -56,7 +56,7 @@ describe('Issue voucher', () => {
     const releaseResponse = delayNextResponse(device, 'POST /vouchers');
     await reviewAndConfirm();
     await closeSheetAndForm();
-    await press('Leave');
+    await pressControl('Leave');
 
     await releaseResponse();
 
@@ -71,7 +71,7 @@ describe('New purchase', () => {
     await typeText('Amount', '100,00');
     await enterCustomer();
     dropNextResponse(device, 'POST /purchases');
-    await press('Record purchase');
+    await pressControl('Record purchase');
   }
 
   test('says after a lost answer that the purchase may exist', async () => {
@@ -83,7 +83,7 @@ describe('New purchase', () => {
   test('warns again on leaving', async () => {
     await submitAndDropResponse();
 
-    await press('Close');
+    await pressControl('Close');
 
     expect(screen.getByText(/Check Purchases before you record it again/)).toBeOnTheScreen();
   });

@@ -1,6 +1,6 @@
 import { screen } from 'expo-router/testing-library';
 import { addRepresentative, findOrCreateUser } from '@/dev/fake-api/records';
-import { press, setOnline, typeText } from '../support/app';
+import { pressControl, setOnline, typeText } from '../support/app';
 import { setSwitch } from '../support/forms';
 import { respondWithError } from '../support/services';
 import { createTeamScenario } from '../support/team';
@@ -35,7 +35,7 @@ describe('list', () => {
     await launchApp('/business/members', owner);
     removeInterceptor();
 
-    await press('Try again');
+    await pressControl('Try again');
 
     expect(screen.getByText('Caio Ribeiro')).toBeOnTheScreen();
   });
@@ -44,7 +44,7 @@ describe('list', () => {
 describe('inviting', () => {
   async function typeInvitation(email) {
     const scenario = await openMembers();
-    await press('Invite someone');
+    await pressControl('Invite someone');
     await typeText('E-mail', email);
     return scenario;
   }
@@ -53,7 +53,7 @@ describe('inviting', () => {
     await typeInvitation(' Bia@Example.com ');
 
     await setSwitch('Record purchases', true);
-    await press('Send invitation');
+    await pressControl('Send invitation');
 
     expect(screen.getByRole('button', { name: /bia@example.com/ })).toHaveTextContent(/Validate · Purchases/);
   });
@@ -61,7 +61,7 @@ describe('inviting', () => {
   test('an incomplete address is not sent', async () => {
     const { device } = await typeInvitation('bia@');
 
-    await press('Send invitation');
+    await pressControl('Send invitation');
 
     expect(screen.getByText(/Enter a whole e-mail address/)).toBeOnTheScreen();
     expect(device.requests).not.toContain('POST /members');
@@ -70,7 +70,7 @@ describe('inviting', () => {
   test("a member's address is refused with the reason", async () => {
     await typeInvitation('caio@example.com');
 
-    await press('Send invitation');
+    await pressControl('Send invitation');
 
     expect(screen.getByText('This person is already on the team.')).toBeOnTheScreen();
   });
@@ -78,7 +78,7 @@ describe('inviting', () => {
   test('closing with a typed address asks first', async () => {
     await typeInvitation('bia@example.com');
 
-    await press('Close');
+    await pressControl('Close');
 
     expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
   });
@@ -86,8 +86,8 @@ describe('inviting', () => {
   test('a revoked member is invited again', async () => {
     const { cashier } = await openMembers({ status: 'revoked' });
 
-    await press(/caio@example.com/);
-    await press('Invite again');
+    await pressControl(/caio@example.com/);
+    await pressControl('Invite again');
 
     expect(cashier.status).toBe('invited');
   });
@@ -95,8 +95,8 @@ describe('inviting', () => {
   test('resending says that it was sent', async () => {
     await openMembers({ status: 'invited' });
 
-    await press(/caio@example.com/);
-    await press('Resend invitation');
+    await pressControl(/caio@example.com/);
+    await pressControl('Resend invitation');
 
     expect(screen.getByText('The invitation was sent again.')).toBeOnTheScreen();
   });
@@ -108,8 +108,8 @@ describe('inviting', () => {
       respondWithError('rate_limited', { retryAfterSeconds: 7200 }),
     );
 
-    await press(/caio@example.com/);
-    await press('Resend invitation');
+    await pressControl(/caio@example.com/);
+    await pressControl('Resend invitation');
 
     expect(screen.getByText('Too many attempts. Try again in 2 hours.')).toBeOnTheScreen();
   });
@@ -118,7 +118,7 @@ describe('inviting', () => {
 describe('editing', () => {
   async function openMember() {
     const scenario = await openMembers();
-    await press(/Caio Ribeiro/);
+    await pressControl(/Caio Ribeiro/);
     return scenario;
   }
 
@@ -126,7 +126,7 @@ describe('editing', () => {
     await openMember();
 
     await setSwitch('Validate vouchers', false);
-    await press('Save');
+    await pressControl('Save');
 
     expect(screen.getByRole('button', { name: /Caio Ribeiro/ })).toHaveTextContent(/Daily totals only/);
   });
@@ -138,11 +138,11 @@ describe('editing', () => {
       respondWithError('internal_error'),
     );
     await setSwitch('Issue vouchers', true);
-    await press('Save');
+    await pressControl('Save');
     expect(screen.getByText(/Something went wrong on our side/)).toBeOnTheScreen();
     removeInterceptor();
 
-    await press('Save');
+    await pressControl('Save');
 
     expect(cashier.permissions).toEqual(['issue', 'validate']);
   });
@@ -150,8 +150,8 @@ describe('editing', () => {
   test('a confirmed removal moves the member out of the team', async () => {
     await openMember();
 
-    await press('Remove from team');
-    await press('Remove member');
+    await pressControl('Remove from team');
+    await pressControl('Remove member');
 
     expect(screen.getByRole('button', { name: /caio@example.com/ })).toHaveTextContent(/No access/);
   });
@@ -159,8 +159,8 @@ describe('editing', () => {
   test('a cancelled removal changes nothing', async () => {
     const { cashier } = await openMember();
 
-    await press('Remove from team');
-    await press('Keep on team');
+    await pressControl('Remove from team');
+    await pressControl('Keep on team');
 
     expect(cashier.status).toBe('active');
   });
@@ -170,7 +170,7 @@ describe('invitation', () => {
   async function openInvitation(userFields = {}) {
     const scenario = createTeamScenario({ status: 'invited' });
     const app = await scenario.launchApp('/wallet', Object.assign(scenario.cashierUser, userFields));
-    await press(/Invited you to join the team/);
+    await pressControl(/Invited you to join the team/);
     return { ...scenario, ...app };
   }
 
@@ -184,7 +184,7 @@ describe('invitation', () => {
   test('accepting opens the business', async () => {
     const { getPathname } = await openInvitation();
 
-    await press('Accept');
+    await pressControl('Accept');
 
     expect(getPathname()).toBe('/business/dashboard');
   });
@@ -192,7 +192,7 @@ describe('invitation', () => {
   test('a user with no name cannot accept without one', async () => {
     const { cashier } = await openInvitation({ displayName: null });
 
-    await press('Accept');
+    await pressControl('Accept');
 
     expect(screen.getByText('Fill this in.')).toBeOnTheScreen();
     expect(cashier.status).toBe('invited');
@@ -202,7 +202,7 @@ describe('invitation', () => {
     const { cashier, cashierUser } = await openInvitation({ displayName: null });
 
     await typeText('Your name', 'Caio Ribeiro');
-    await press('Accept');
+    await pressControl('Accept');
 
     expect([cashierUser.displayName, cashier.status]).toEqual(['Caio Ribeiro', 'active']);
   });
@@ -210,8 +210,8 @@ describe('invitation', () => {
   test('declining removes it from the Wallet', async () => {
     const { getPathname } = await openInvitation();
 
-    await press('Decline');
-    await press('Decline invitation');
+    await pressControl('Decline');
+    await pressControl('Decline invitation');
 
     expect(getPathname()).toBe('/wallet');
     expect(screen.queryByText('Invited you to join the team')).toBeNull();
@@ -221,7 +221,7 @@ describe('invitation', () => {
     const { cashier } = await openInvitation();
     cashier.status = 'revoked';
 
-    await press('Accept');
+    await pressControl('Accept');
 
     expect(screen.getByText('This invitation is no longer open')).toBeOnTheScreen();
   });

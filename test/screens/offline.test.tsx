@@ -3,7 +3,7 @@ import { TAB_ROLE } from '@/components/navigation/TabBar';
 import { createSession, debitVoucher, findOrCreateUser } from '@/dev/fake-api/records';
 import { serializeAccount } from '@/dev/fake-api/serializers';
 import storedTables from '../fixtures/cache-format-1.json';
-import { advanceTime, createScenario, press, setAppState, setOnline } from '../support/app';
+import { advanceTime, createScenario, pressControl, setAppState, setOnline } from '../support/app';
 import { neverRespond, respondWithError } from '../support/services';
 
 const OFFLINE_BANNER = 'You are offline. Last updated: Today, 12:00';
@@ -48,7 +48,7 @@ describe('a cold start', () => {
     await fillCacheAndGoOffline(scenario);
     await scenario.launchApp('/');
 
-    await press(/Expired/, 'radio');
+    await pressControl(/Expired/, 'radio');
 
     expect(screen.getByRole('button', { name: /R\$\s50.00, Expired/ })).toBeOnTheScreen();
   });
@@ -70,7 +70,7 @@ describe('a cold start', () => {
     await fillCacheAndGoOffline(scenario);
     await scenario.launchApp('/');
 
-    await press(/Café Aurora/);
+    await pressControl(/Café Aurora/);
 
     for (const text of ['Drinks only.', '+R$ 50.00', OFFLINE_BANNER])
       expect(screen.getByText(text)).toBeOnTheScreen();
@@ -94,7 +94,7 @@ describe('a cold start', () => {
     device.setOnline(false);
     await launchApp('/');
 
-    await press(/Café Aurora.*R\$\s30.00 of R\$\s50.00.*Expires in 5 days/);
+    await pressControl(/Café Aurora.*R\$\s30.00 of R\$\s50.00.*Expires in 5 days/);
 
     expect(screen.getByText('+R$ 50.00')).toBeOnTheScreen();
   });
@@ -117,7 +117,10 @@ describe('refreshing', () => {
       'returning to the foreground',
       (_device, isReachable) => setAppState(isReachable ? 'active' : 'background'),
     ],
-    ['returning to the tab', (_device, isReachable) => press(isReachable ? 'Wallet' : 'Account', TAB_ROLE)],
+    [
+      'returning to the tab',
+      (_device, isReachable) => pressControl(isReachable ? 'Wallet' : 'Account', TAB_ROLE),
+    ],
   ])('%s shows the current balance', async (_trigger, setReachable) => {
     const { state, customer, owner, device, issueVoucher, launchApp } = createScenario();
     const voucher = issueVoucher();
@@ -163,7 +166,7 @@ describe('a voucher whose last day is 11 March', () => {
     expect(screen.getByRole('button', { name: /R\$\s20.00.*Expires today/ })).toBeOnTheScreen();
 
     await advanceTime(3000);
-    await press('Expired', 'radio');
+    await pressControl('Expired', 'radio');
 
     expect(screen.getByRole('heading', { name: 'R$ 10.00' })).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: /R\$\s20.00, Expired/ })).toBeOnTheScreen();
@@ -200,8 +203,8 @@ describe("the user's data", () => {
     const voucher = issueVoucher();
     await launchApp('/wallet', customer);
 
-    await press(/Café Aurora/);
-    await press('Use voucher');
+    await pressControl(/Café Aurora/);
+    await pressControl('Use voucher');
 
     expect(readStoredText(device)).toContain(`voucher:${voucher.id}`);
     expect(readStoredText(device)).not.toContain(voucher.code);
@@ -213,7 +216,7 @@ describe("the user's data", () => {
     const app = await launchApp('/wallet', customer);
     state.userIdsByToken.clear();
 
-    await press('Activity', TAB_ROLE);
+    await pressControl('Activity', TAB_ROLE);
 
     expect(app.getPathname()).toBe('/sign-in');
     expect(readStoredText(device)).not.toMatch(/marina|Aurora/i);
@@ -238,9 +241,9 @@ describe("the user's data", () => {
       removeInterceptors.forEach((removeInterceptor) => removeInterceptor());
       expect(releases).toHaveLength(5);
 
-      await press('Account', TAB_ROLE);
-      await press('Sign out');
-      await press('Yes, sign out');
+      await pressControl('Account', TAB_ROLE);
+      await pressControl('Sign out');
+      await pressControl('Yes, sign out');
       const otherUser = findOrCreateUser(state, 'joao@example.com');
       act(() =>
         app.store.startSession({

@@ -1,6 +1,6 @@
 import { screen } from 'expo-router/testing-library';
 import { debitVoucher } from '@/dev/fake-api/records';
-import { advanceTime, createScenario, press, setAppState, setOnline } from '../support/app';
+import { advanceTime, createScenario, pressControl, setAppState, setOnline } from '../support/app';
 import { neverRespond } from '../support/services';
 
 const QR_CODE = { name: 'QR code of your voucher' };
@@ -24,14 +24,14 @@ test('the countdown starts at the lifetime that the server gave', async () => {
 
 test('a second presentation does not show the balance that the first one saw', async () => {
   const { device, debit } = await presentVoucher();
-  await press('Close');
+  await pressControl('Close');
   debit(2000);
   await setAppState('background');
   await setAppState('active');
-  await press(/^Café Aurora/);
+  await pressControl(/^Café Aurora/);
   await setOnline(device, false);
 
-  await press('Use voucher');
+  await pressControl('Use voucher');
 
   expect(screen.getByText('R$ 30.00')).toBeOnTheScreen();
 });
@@ -79,7 +79,7 @@ test('an expired token is not left on screen when the refresh stalls', async () 
 test('a tap on the countdown gets a new token', async () => {
   const { state } = await presentVoucher();
 
-  await press('Get a new code');
+  await pressControl('Get a new code');
 
   expect(state.presentTokens.size).toBe(2);
 });
@@ -88,7 +88,7 @@ test('the code shows only after a tap', async () => {
   await presentVoucher();
   expect(screen.queryByText('K7MP 2222')).toBeNull();
 
-  await press('Show code');
+  await pressControl('Show code');
 
   expect(screen.getByText('K7MP 2222')).toBeOnTheScreen();
 });
@@ -172,7 +172,7 @@ test('brightness is raised only while the screen is focused and the app is activ
   levels.push(device.isBrightnessRaised);
   await setAppState('active');
   levels.push(device.isBrightnessRaised);
-  await press('Close');
+  await pressControl('Close');
   levels.push(device.isBrightnessRaised);
 
   expect(levels).toEqual([true, false, true, false]);

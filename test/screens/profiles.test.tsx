@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { TAB_ROLE } from '@/components/navigation/TabBar';
 import { createBusiness, findOrCreateUser } from '@/dev/fake-api/records';
 import { FAKE_SIGN_IN_CODE } from '@/dev/fake-api/routes/auth';
-import { advanceTime, press, setAppState, typeText } from '../support/app';
+import { advanceTime, pressControl, setAppState, typeText } from '../support/app';
 import { delayNextResponse } from '../support/responses';
 import { createTeamScenario } from '../support/team';
 
@@ -22,15 +22,15 @@ async function returnToForeground() {
 }
 
 async function switchProfile(name) {
-  await press(/^Switch profile/);
-  await press(name, 'radio');
+  await pressControl(/^Switch profile/);
+  await pressControl(name, 'radio');
 }
 
 describe('picker', () => {
   async function signIn(email) {
     const app = await createTeamScenario().launchApp('/sign-in');
     await typeText('E-mail', email);
-    await press('Send code');
+    await pressControl('Send code');
     await typeText('6-digit code', FAKE_SIGN_IN_CODE);
     return app;
   }
@@ -51,7 +51,7 @@ describe('picker', () => {
   test('picking a business opens its Dashboard with nothing behind it', async () => {
     const { getPathname } = await signIn('caio@example.com');
 
-    await press(/Café Aurora/);
+    await pressControl(/Café Aurora/);
 
     expect(getPathname()).toBe('/business/dashboard');
     expect(router.canGoBack()).toBe(false);
@@ -90,7 +90,7 @@ describe('switcher', () => {
     const { owner, device, launchApp } = createTwoBusinessScenario();
     const deliverResponse = delayNextResponse(device, 'GET /members');
     await launchApp('/business/members', owner);
-    await press('Back');
+    await pressControl('Back');
     await switchProfile(/Livraria Farol/);
     act(() => router.push('/business/members'));
     await advanceTime(0);
@@ -106,7 +106,7 @@ describe('switcher', () => {
     const deliverResponse = delayNextResponse(device, 'GET /me');
     const { getPathname } = await launchApp('/create-business', customer);
     await typeText('Business name', 'Studio Onda');
-    await press('Create business');
+    await pressControl('Create business');
 
     await deliverResponse();
 
@@ -167,7 +167,7 @@ describe('gating', () => {
     const { getPathname } = await launchApp('/business/settings', owner);
     owner.role = 'representative';
 
-    await press('Save');
+    await pressControl('Save');
 
     expect(getPathname()).toBe('/business/dashboard');
   });
@@ -191,7 +191,7 @@ describe('losing a membership', () => {
     await typeText('Business name', 'Padaria Aurora');
     owner.status = 'revoked';
 
-    await press('Save');
+    await pressControl('Save');
 
     expect(getPathname()).toBe('/wallet');
   });
@@ -199,7 +199,7 @@ describe('losing a membership', () => {
   test("the business's open dialog closes", async () => {
     const { owner, cashier, launchApp } = createTeamScenario();
     await launchApp(`/business/member-editor?id=${cashier.id}`, owner);
-    await press('Remove from team');
+    await pressControl('Remove from team');
     owner.status = 'revoked';
 
     await returnToForeground();
@@ -213,7 +213,7 @@ describe('losing a membership', () => {
     cashier.status = 'revoked';
     await returnToForeground();
 
-    await press('Dismiss');
+    await pressControl('Dismiss');
 
     expect(screen.queryByText(REVOKED_NOTICE)).toBeNull();
   });
@@ -221,10 +221,10 @@ describe('losing a membership', () => {
   test('a member who leaves lands in the Wallet without the notice', async () => {
     const { cashier, launchApp } = createTeamScenario();
     const { getPathname } = await launchApp('/business/dashboard', cashier);
-    await press(/^Switch profile/);
+    await pressControl(/^Switch profile/);
 
-    await press('Leave this team');
-    await press('Leave team');
+    await pressControl('Leave this team');
+    await pressControl('Leave team');
 
     expect([cashier.status, getPathname()]).toEqual(['revoked', '/wallet']);
     expect(screen.queryByText(REVOKED_NOTICE)).toBeNull();

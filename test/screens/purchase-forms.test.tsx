@@ -1,6 +1,6 @@
 import { screen } from 'expo-router/testing-library';
 import { findOrCreateUser } from '@/dev/fake-api/records';
-import { press, setOnline, typeText } from '../support/app';
+import { pressControl, setOnline, typeText } from '../support/app';
 import { setSwitch } from '../support/forms';
 import { createPurchaseScenario } from '../support/purchases';
 import { respondWithError, respondWithJson } from '../support/services';
@@ -28,8 +28,8 @@ describe('New purchase', () => {
     offerLinks(scenario.device);
     await fillPurchaseForm(scenario);
 
-    await press(/Payment link/, 'radio');
-    await press('Create payment link');
+    await pressControl(/Payment link/, 'radio');
+    await pressControl('Create payment link');
 
     expect(screen.getByLabelText('QR code of the payment link')).toBeOnTheScreen();
     expect(scenario.state.purchases).toMatchObject([
@@ -53,10 +53,10 @@ describe('New purchase', () => {
       return respondWithError('service_unavailable', { reason: 'payment_provider_failed' })();
     });
     await fillPurchaseForm(scenario);
-    await press(/Payment link/, 'radio');
+    await pressControl(/Payment link/, 'radio');
 
-    await press('Create payment link');
-    await press('Create payment link');
+    await pressControl('Create payment link');
+    await pressControl('Create payment link');
 
     expect(screen.getByText(/The payment provider did not answer/)).toBeOnTheScreen();
     expect(keys).toEqual([expect.any(String), keys[0]]);
@@ -69,7 +69,7 @@ describe('New purchase', () => {
     await setSwitch('Already received', true);
     await setSwitch('It is a gift', true);
     await typeText('Recipient’s e-mail', ' Joao@Example.com ');
-    await press('Record and confirm');
+    await pressControl('Record and confirm');
 
     const recipient = findOrCreateUser(scenario.state, 'joao@example.com');
     expect(scenario.state.vouchers).toMatchObject([{ customerUserId: recipient.id, valueCents: 10_000 }]);
@@ -80,7 +80,7 @@ describe('New purchase', () => {
     await fillPurchaseForm(scenario);
     await typeText(/^Customer/, '');
 
-    await press('Record purchase');
+    await pressControl('Record purchase');
 
     expect(screen.getByText(/Say who gets the voucher/)).toBeOnTheScreen();
     expect(scenario.state.purchases).toEqual([]);
@@ -90,10 +90,10 @@ describe('New purchase', () => {
     const scenario = createPurchaseScenario();
     await fillPurchaseForm(scenario);
     await setSwitch('It is a gift', true);
-    await press('Record purchase');
+    await pressControl('Record purchase');
 
     await setSwitch('Issue a voucher', false);
-    await press('Record purchase');
+    await pressControl('Record purchase');
 
     expect(scenario.state.purchases).toMatchObject([{ autoIssue: null }]);
   });
@@ -132,7 +132,7 @@ describe('Pix settings', () => {
     await typeText('Pix key', ' Pix@Example.com');
     await typeText('City', 'Recife');
 
-    await press('Save');
+    await pressControl('Save');
 
     expect(screen.getByText('pix@example.com')).toBeOnTheScreen();
     expect(screen.getByText(/^Saved\./)).toBeOnTheScreen();
@@ -146,7 +146,7 @@ describe('Pix settings', () => {
     );
     await typeText('Pix key', '51998259765');
 
-    await press('Save');
+    await pressControl('Save');
 
     expect(screen.getByText(/That could be a CPF or a mobile number/)).toBeOnTheScreen();
     expect(screen.getByDisplayValue('51998259765')).toBeOnTheScreen();
@@ -155,7 +155,7 @@ describe('Pix settings', () => {
   test('removing the key asks first', async () => {
     const device = await openSettings(PIX_SETTINGS);
 
-    await press('Remove key');
+    await pressControl('Remove key');
 
     expect(screen.getByText('Remove the Pix key?')).toBeOnTheScreen();
     expect(device.requests).not.toContain('DELETE /business/pix');

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 import { debitVoucher } from '@/dev/fake-api/records';
 import { advancePurchase } from '@/dev/fake-api/routes/purchases';
-import { advanceTime, press, typeText } from '../support/app';
+import { advanceTime, pressControl, typeText } from '../support/app';
 import { createPurchaseScenario } from '../support/purchases';
 import { neverRespond, respondWithError } from '../support/services';
 
@@ -23,7 +23,7 @@ describe('Purchases', () => {
     addPurchase({ amountCents: 2200, isConfirmed: true });
     await launchApp('/business/purchases', owner);
 
-    await press('Confirmed', 'radio');
+    await pressControl('Confirmed', 'radio');
 
     expect(screen.getByText(/22\.00/)).toBeOnTheScreen();
     expect(screen.queryByText(/11\.00/)).toBeNull();
@@ -42,7 +42,7 @@ describe('Purchases', () => {
     device.intercept(`GET /purchases/${addPurchase().id}`, neverRespond);
     await launchApp('/business/purchases', owner);
 
-    await press(/100\.00/);
+    await pressControl(/100\.00/);
 
     expect(screen.getByText('Waiting for payment')).toBeOnTheScreen();
   });
@@ -85,7 +85,7 @@ describe('Purchase detail', () => {
     const purchase = addPurchase(LINK);
     const { services } = await openPurchase(purchase);
 
-    await press('Share');
+    await pressControl('Share');
 
     expect(services.shareText).toHaveBeenCalledWith(
       `Pay R$\u00A0100.00 to Café Aurora: ${purchase.paymentUrl}`,
@@ -98,7 +98,7 @@ describe('Purchase detail', () => {
       Object.assign(addPurchase({ tenderType: 'pix' }), { pixPayload: '000201' }),
     );
 
-    await press('Copy');
+    await pressControl('Copy');
 
     expect(services.copyText).toHaveBeenCalledWith('000201');
     expect(screen.getByRole('button', { name: 'Copied' })).toBeOnTheScreen();
@@ -113,7 +113,7 @@ describe('Purchase detail', () => {
       respondWithError('service_unavailable', { reason: 'payment_provider_failed' }),
     );
 
-    await press('Get the link');
+    await pressControl('Get the link');
 
     expect(screen.getByText(/The payment provider did not answer/)).toBeOnTheScreen();
   });
@@ -130,8 +130,8 @@ describe('Purchase detail', () => {
     const { addPurchase, openPurchase } = createPurchaseScenario();
     await openPurchase(addPurchase());
 
-    await press('Confirm payment');
-    await press(/^Confirm R\$\s100\.00$/);
+    await pressControl('Confirm payment');
+    await pressControl(/^Confirm R\$\s100\.00$/);
 
     expect(screen.getByText('Payment confirmed')).toBeOnTheScreen();
   });
@@ -151,11 +151,11 @@ describe('Purchase detail', () => {
     debitVoucher(state, state.vouchers[0], { amountCents: 3000, actorUserId: owner.userId });
     await openPurchase(purchase);
 
-    await press('Mark as refunded');
+    await pressControl('Mark as refunded');
     expect(
       screen.getByText(/voucher will be cancelled\. The customer has already spent R\$\s30\.00/),
     ).toBeOnTheScreen();
-    await press(/^Mark R\$\s100\.00 as refunded$/);
+    await pressControl(/^Mark R\$\s100\.00 as refunded$/);
 
     expect(screen.getByText(/Cancelled · R\$\s30\.00 spent/)).toBeOnTheScreen();
   });
@@ -188,10 +188,10 @@ describe('Purchases on other screens', () => {
     await launchApp('/business/issue', owner);
     await typeText('Customer', customer.email);
 
-    await press('Linked purchase (optional): None');
-    await press(/100\.00/, 'radio');
-    await press('Review');
-    await press(/^Issue R\$/);
+    await pressControl('Linked purchase (optional): None');
+    await pressControl(/100\.00/, 'radio');
+    await pressControl('Review');
+    await pressControl(/^Issue R\$/);
 
     expect(state.vouchers).toMatchObject([{ purchaseId: purchase.id }]);
   });
@@ -202,14 +202,14 @@ describe('Purchases on other screens', () => {
     addPurchase({ amountCents: 3000, customerEmail: 'joao@example.com' });
     await launchApp('/business/issue', owner);
     if (typedValue) await typeText('Value', typedValue);
-    await press('Linked purchase (optional): None');
-    await press(/100\.00/, 'radio');
+    await pressControl('Linked purchase (optional): None');
+    await pressControl(/100\.00/, 'radio');
   }
 
   test("a picked purchase gives the voucher its customer and amount in place of the campaign's", async () => {
     await pickPurchase();
 
-    await press('Review');
+    await pressControl('Review');
 
     expect(screen.getByRole('button', { name: 'Issue R$ 100.00' })).toBeOnTheScreen();
   });
@@ -217,9 +217,9 @@ describe('Purchases on other screens', () => {
   test("picking another purchase replaces the first one's customer and amount", async () => {
     await pickPurchase();
 
-    await press(/^Linked purchase/);
-    await press(/30\.00/, 'radio');
-    await press('Review');
+    await pressControl(/^Linked purchase/);
+    await pressControl(/30\.00/, 'radio');
+    await pressControl('Review');
 
     expect(screen.getByText(/^for jo/)).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Issue R$ 30.00' })).toBeOnTheScreen();

@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
-import { advanceTime, createScenario, press, setOnline } from '../support/app';
+import { advanceTime, createScenario, pressControl, setOnline } from '../support/app';
 import { neverRespond, respondWithError, respondWithJson } from '../support/services';
 
 const STATEMENT = {
@@ -65,7 +65,7 @@ describe('figures', () => {
   test("Show figures gives the chart's values as text", async () => {
     await openReports();
 
-    await press('Show figures');
+    await pressControl('Show figures');
 
     expect(screen.getByText('R$ 30.00 issued · R$ 26.00 validated')).toBeOnTheScreen();
   });
@@ -73,7 +73,7 @@ describe('figures', () => {
   test('a campaign opens its own equation', async () => {
     await openReports();
 
-    await press(/Gift card/);
+    await pressControl(/Gift card/);
 
     expect(screen.getByText('R$ 0.77')).toBeOnTheScreen();
   });
@@ -112,15 +112,15 @@ describe('period', () => {
   ])("%s counts from the business's date, not the phone's", async (label, expectedQuery) => {
     const { queries } = await openReports(respondWithJson({ ...REPORT, today: '2027-01-31' }));
 
-    await press(label, 'radio');
+    await pressControl(label, 'radio');
 
     expect(queries.at(-1)).toEqual(expectedQuery);
   });
 
   test('an end before the start moves the start along', async () => {
     const { queries } = await openReports();
-    await press('Other dates', 'radio');
-    await press(/^To: /);
+    await pressControl('Other dates', 'radio');
+    await pressControl(/^To: /);
 
     fireEvent(screen.getByTestId('date-picker'), 'pick', '2027-02-14');
     await advanceTime(0);
@@ -133,7 +133,7 @@ describe('exports', () => {
   test("a row shares the period's file, in the app's language", async () => {
     const { owner, store, files } = await openReports();
 
-    await press(/Transactions/);
+    await pressControl(/Transactions/);
 
     expect(files.shareRemoteFile).toHaveBeenCalledWith(
       expect.objectContaining({
@@ -148,7 +148,7 @@ describe('exports', () => {
     const { files } = await openReports();
     files.shareRemoteFile.mockRejectedValue(new Error('UnableToDownload'));
 
-    await press(/Transactions/);
+    await pressControl(/Transactions/);
 
     expect(screen.getByText(/Could not download the file/)).toBeOnTheScreen();
   });
@@ -164,7 +164,7 @@ describe('exports', () => {
   test('signing out aborts a download and deletes the shared files', async () => {
     const { store, files } = await openReports();
     files.shareRemoteFile.mockImplementation(neverRespond);
-    await press(/Transactions/);
+    await pressControl(/Transactions/);
     files.deleteSharedFiles.mockClear();
 
     act(() => store.clearSession());

@@ -1,12 +1,12 @@
 import { screen } from 'expo-router/testing-library';
 import { FAKE_SIGN_IN_CODE } from '@/dev/fake-api/routes/auth';
-import { advanceTime, createScenario, press, typeText } from '../support/app';
+import { advanceTime, createScenario, pressControl, typeText } from '../support/app';
 import { respondWithError } from '../support/services';
 
 async function requestCode(email, scenario = createScenario()) {
   const app = await scenario.launchApp('/');
   await typeText('E-mail', email);
-  await press('Send code');
+  await pressControl('Send code');
   return { ...scenario, ...app };
 }
 
@@ -78,7 +78,7 @@ test('a new code can be requested after 30 s', async () => {
   const { device } = await requestCode('marina@example.com');
   await advanceTime(30_000);
 
-  await press('Send a new code');
+  await pressControl('Send a new code');
 
   expect(device.requests).toEqual(['POST /auth/request-code', 'POST /auth/request-code']);
 });
@@ -111,7 +111,7 @@ test('a token left in the keychain by an earlier install is discarded', async ()
 test('an unknown link offers the way to the start', async () => {
   const { getPathname } = await createScenario().launchApp('/no-such-screen');
 
-  await press('Go to the start');
+  await pressControl('Go to the start');
 
   expect(getPathname()).toBe('/sign-in');
 });

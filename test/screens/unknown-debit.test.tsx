@@ -1,5 +1,5 @@
 import { screen } from 'expo-router/testing-library';
-import { advanceTime, press, setOnline } from '../support/app';
+import { advanceTime, pressControl, setOnline } from '../support/app';
 import { neverRespond, respondWithError } from '../support/services';
 import { debitTwentyReais, scanVoucher } from '../support/validate';
 
@@ -84,7 +84,7 @@ test("the cashier's tap sends it again with the same key", async () => {
   await setOnline(device, true);
   await advanceTime(20_000);
 
-  await press('Debit R$ 20.00 now');
+  await pressControl('Debit R$ 20.00 now');
 
   expect(sentKeys).toEqual([sentKeys[0], sentKeys[0]]);
   expect(voucher.balanceCents).toBe(3000);
@@ -95,7 +95,7 @@ test('declining to send it again returns to the scanner', async () => {
   await setOnline(device, true);
   await advanceTime(20_000);
 
-  await press('Do not debit');
+  await pressControl('Do not debit');
 
   expect(screen.getByTestId('scanner')).toBeOnTheScreen();
   expect(voucher.balanceCents).toBe(5000);
@@ -108,7 +108,7 @@ test('after a restart the dashboard leads to the receipt', async () => {
 
   await launchApp('/');
   expect(await screen.findByText('The debit of R$ 20.00 went through.')).toBeOnTheScreen();
-  await press('View');
+  await pressControl('View');
 
   expect(screen.getByText('Voucher validated')).toBeOnTheScreen();
 });

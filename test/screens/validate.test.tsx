@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { createPresentToken } from '@/dev/fake-api/routes/redemptions';
-import { advanceTime, createScenario, press, setAppState, setOnline, typeText } from '../support/app';
+import { advanceTime, createScenario, pressControl, setAppState, setOnline, typeText } from '../support/app';
 import { debitTwentyReais, pressKeys, scanContent, scanVoucher } from '../support/validate';
 
 describe('the amount', () => {
@@ -24,7 +24,7 @@ describe('the amount', () => {
   test('one tap fills in the largest allowed debit', async () => {
     await scanVoucher({ rules: { maxPerUseCents: 1500 } });
 
-    await press('Use R$ 15.00');
+    await pressControl('Use R$ 15.00');
 
     expect(screen.getByRole('button', { name: 'Debit R$ 15.00' })).toBeEnabled();
   });
@@ -32,11 +32,11 @@ describe('the amount', () => {
   test('an amount above the balance is corrected without a new scan', async () => {
     const { voucher } = await scanVoucher();
     await pressKeys('20000');
-    await press('Debit R$ 200.00');
+    await pressControl('Debit R$ 200.00');
     expect(screen.getByText('Amount exceeds balance')).toBeOnTheScreen();
 
-    await press('Delete digit');
-    await press('Debit R$ 20.00');
+    await pressControl('Delete digit');
+    await pressControl('Debit R$ 20.00');
 
     expect(voucher.balanceCents).toBe(3000);
   });
@@ -89,9 +89,9 @@ describe('the amount', () => {
     const { voucher } = await scanVoucher();
     await debitTwentyReais();
 
-    await press('Undo debit');
-    await press(/Wrong amount/, 'radio');
-    await press(/Undo.*R\$\s20\.00/);
+    await pressControl('Undo debit');
+    await pressControl(/Wrong amount/, 'radio');
+    await pressControl(/Undo.*R\$\s20\.00/);
 
     expect(screen.getByText('Debit undone')).toBeOnTheScreen();
     expect(voucher.balanceCents).toBe(5000);
@@ -117,7 +117,7 @@ describe('the scanner', () => {
     const { state, issueVoucher } = await scanVoucher();
     await debitTwentyReais();
 
-    await press('Scan next');
+    await pressControl('Scan next');
     await scanContent(createPresentToken(state, issueVoucher({ valueCents: 700 }).id).token);
 
     expect(screen.getByText('R$ 7.00')).toBeOnTheScreen();
@@ -133,7 +133,7 @@ describe('the scanner', () => {
   test('scanning the QR code that was just debited says that its debit stands', async () => {
     const { token } = await scanVoucher();
     await debitTwentyReais();
-    await press('Scan next');
+    await pressControl('Scan next');
 
     await scanContent(token);
 
@@ -154,7 +154,7 @@ describe('the scanner', () => {
     const { owner, launchApp } = createScenario();
     await launchApp('/business/validate', owner);
 
-    await press('Flashlight', 'switch');
+    await pressControl('Flashlight', 'switch');
 
     expect(screen.getByTestId('scanner')).toHaveProp('isTorchOn', true);
   });
@@ -192,7 +192,7 @@ describe('the camera permission', () => {
   test('a denial links to Settings', async () => {
     const { services } = await openWithoutPermission(false);
 
-    await press('Open Settings');
+    await pressControl('Open Settings');
 
     expect(services.camera.openSettings).toHaveBeenCalled();
   });
@@ -213,9 +213,9 @@ describe('manual entry', () => {
     const { owner, issueVoucher, launchApp } = createScenario();
     issueVoucher().code = 'K7MP3XQ9';
     await launchApp('/business/validate', owner);
-    await press('Enter code instead');
+    await pressControl('Enter code instead');
     await typeText('Voucher code', text);
-    await press('Find voucher');
+    await pressControl('Find voucher');
   }
 
   test.each([' k7mp-3xq9 ', 'K7MP 3XQ9'])('"%s" finds the voucher', async (text) => {

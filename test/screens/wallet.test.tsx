@@ -1,7 +1,7 @@
 import { screen } from 'expo-router/testing-library';
 import { FlatList } from 'react-native';
 import { debitVoucher } from '@/dev/fake-api/records';
-import { advanceTime, createScenario, press } from '../support/app';
+import { advanceTime, createScenario, pressControl } from '../support/app';
 import { neverRespond, respondWithError } from '../support/services';
 
 test('a new customer sees the empty text, their address and no cards', async () => {
@@ -31,7 +31,7 @@ test('the Expired filter shows only expired vouchers', async () => {
   issueVoucher({ valueCents: 2000, rules: { expiryDate: '2027-03-09' } });
   await launchApp('/wallet', customer);
 
-  await press(/Expired/, 'radio');
+  await pressControl(/Expired/, 'radio');
 
   expect(screen.getByRole('button', { name: /R\$\s20.00, Expired/ })).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /R\$\s10.00/ })).toBeNull();
@@ -53,7 +53,7 @@ test('Try again loads the wallet after a server error', async () => {
   await launchApp('/wallet', customer);
   removeInterceptor();
 
-  await press('Try again');
+  await pressControl('Try again');
 
   expect(screen.getByRole('button', { name: /Café Aurora/ })).toBeOnTheScreen();
 });
@@ -74,7 +74,7 @@ test('another filter shows at once, with the same total and counts', async () =>
   await launchApp('/wallet', customer);
   device.intercept('GET /vouchers', neverRespond);
 
-  await press(/Expired/, 'radio');
+  await pressControl(/Expired/, 'radio');
 
   expect(screen.getByRole('button', { name: /R\$\s20.00, Expired/ })).toBeOnTheScreen();
   expect(screen.getByRole('heading', { name: 'R$ 10.00' })).toBeOnTheScreen();
@@ -87,7 +87,7 @@ describe('the offer to add a name', () => {
     customer.displayName = null;
     const app = await launchApp('/wallet', customer);
 
-    await press(/Add your name and phone/);
+    await pressControl(/Add your name and phone/);
 
     expect(app.getPathname()).toBe('/personal-details');
   });
@@ -96,7 +96,7 @@ describe('the offer to add a name', () => {
     const { customer, launchApp } = createScenario();
     customer.displayName = null;
     const app = await launchApp('/wallet', customer);
-    await press('Not now');
+    await pressControl('Not now');
     app.unmount();
 
     await launchApp('/wallet');
@@ -125,8 +125,8 @@ describe('Voucher detail', () => {
     device.intercept(`GET /vouchers/${voucher.id}`, neverRespond);
     const app = await launchApp('/', customer);
 
-    await press(/Café Aurora/);
-    await press('Use voucher');
+    await pressControl(/Café Aurora/);
+    await pressControl('Use voucher');
 
     expect(app.getPathname()).toBe(`/present/${voucher.id}`);
   });
@@ -135,13 +135,13 @@ describe('Voucher detail', () => {
     const { state, customer, owner, device, issueVoucher, launchApp } = createScenario();
     const voucher = issueVoucher();
     await launchApp('/wallet', customer);
-    await press(/Café Aurora/);
+    await pressControl(/Café Aurora/);
     debitVoucher(state, voucher, { amountCents: 2000, actorUserId: owner.userId });
     await advanceTime(1000);
-    await press('Back');
+    await pressControl('Back');
     device.intercept(`GET /vouchers/${voucher.id}`, neverRespond);
 
-    await press(/Café Aurora/);
+    await pressControl(/Café Aurora/);
 
     expect(screen.getByLabelText(/R\$\s30.00 of R\$\s50.00/)).toBeOnTheScreen();
     expect(screen.getByText(/^[−-]R\$\s20.00/)).toBeOnTheScreen();
@@ -179,7 +179,7 @@ describe('Voucher detail', () => {
     issueVoucher();
     await launchApp(`/vouchers/${voucher.id}`, customer);
 
-    await press('See the whole history');
+    await pressControl('See the whole history');
 
     expect(screen.UNSAFE_getAllByType(FlatList).at(-1).props.data).toHaveLength(21);
   });
@@ -223,7 +223,7 @@ describe('Activity', () => {
     const voucher = issueVoucher();
     const app = await launchApp('/activity', customer);
 
-    await press(/Café Aurora/);
+    await pressControl(/Café Aurora/);
 
     expect(app.getPathname()).toBe(`/vouchers/${voucher.id}`);
   });

@@ -84,7 +84,7 @@ export async function advanceTime(milliseconds) {
   await act(() => jest.advanceTimersByTimeAsync(0));
 }
 
-export async function press(name, role = 'button') {
+export async function pressControl(name, role = 'button') {
   fireEvent.press(await screen.findByRole(role, { name }));
   await advanceTime(0);
 }

@@ -1,8 +1,8 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
-import { advanceTime, press } from './app';
+import { advanceTime, pressControl } from './app';
 
 export async function pickDate(label, localDate) {
-  await press(new RegExp(`^${label}:`));
+  await pressControl(new RegExp(`^${label}:`));
   fireEvent(screen.getByTestId('date-picker'), 'pick', localDate);
   await advanceTime(0);
 }

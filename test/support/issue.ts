@@ -1,5 +1,5 @@
 import { LOOKUP_DEBOUNCE_MS } from '@/hooks/customers/useCustomerLookup';
-import { advanceTime, createScenario, press, typeText } from './app';
+import { advanceTime, createScenario, pressControl, typeText } from './app';
 
 export const PHONE = '+5531988880000';
 
@@ -16,10 +16,10 @@ export async function enterCustomer(text = 'marina@example.com') {
 }
 
 export function confirmIssue() {
-  return press(/^Issue R\$/);
+  return pressControl(/^Issue R\$/);
 }
 
 export async function reviewAndConfirm() {
-  await press('Review');
+  await pressControl('Review');
   await confirmIssue();
 }

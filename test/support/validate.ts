@@ -1,6 +1,6 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 import { createPresentToken } from '@/dev/fake-api/routes/redemptions';
-import { advanceTime, createScenario, press } from './app';
+import { advanceTime, createScenario, pressControl } from './app';
 
 export async function scanContent(content) {
   fireEvent(await screen.findByTestId('scanner'), 'scan', content);
@@ -8,7 +8,7 @@ export async function scanContent(content) {
 }
 
 export async function pressKeys(digits) {
-  for (const digit of digits) await press(digit);
+  for (const digit of digits) await pressControl(digit);
 }
 
 /** Opens Validate as the owner and scans a fresh token of a voucher of 5000 cents. */
@@ -23,5 +23,5 @@ export async function scanVoucher(voucherFields) {
 
 export async function debitTwentyReais() {
   await pressKeys('2000');
-  await press('Debit R$ 20.00');
+  await pressControl('Debit R$ 20.00');
 }
