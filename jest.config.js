@@ -13,10 +13,10 @@ const PACKAGES_WITH_UNTRANSPILED_CODE = [
   '@legendapp/list',
 ];
 
-function createProject(platform, testMatch) {
+function createProject(platform) {
   return {
     preset: `jest-expo/${platform}`,
-    testMatch,
+    testMatch: ['<rootDir>/test/**/*.test.ts?(x)', '<rootDir>/**/__tests__/*.test.ts?(x)'],
     // Legend State saves in a microtask, and stops saving for good if a timer reset discards one.
     fakeTimers: { doNotFake: ['queueMicrotask'] },
     resolver: 'react-native-worklets/jest/resolver.js',
@@ -35,10 +35,8 @@ function createProject(platform, testMatch) {
   };
 }
 
-const TEST_FILES = ['<rootDir>/test/**/*.test.ts?(x)', '<rootDir>/**/__tests__/*.test.ts?(x)'];
-
 module.exports = {
-  projects: [createProject('ios', TEST_FILES), createProject('android', TEST_FILES)],
+  projects: [createProject('ios'), createProject('android')],
   // The first test of a file also loads every route.
   testTimeout: 180_000,
   workerIdleMemoryLimit: '1500MB',

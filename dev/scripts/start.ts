@@ -1,4 +1,4 @@
-import { spawn, type ChildProcess } from 'node:child_process';
+import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { existsSync } from 'node:fs';
 import { createInterface } from 'node:readline';
@@ -9,7 +9,7 @@ import { FAKE_SIGN_IN_CODE } from '../fake-api/routes/auth';
 /** The server's last line of start-up output begins with this. */
 const READY_LINE_PREFIX = 'Test logins';
 
-async function startServer(): Promise<ChildProcess> {
+async function startServer(): Promise<void> {
   if (!existsSync('server/node_modules')) {
     console.error("The server's packages are missing. Run: npm ci --prefix server");
     process.exit(1);
@@ -26,7 +26,6 @@ async function startServer(): Promise<ChildProcess> {
       if (line.startsWith(READY_LINE_PREFIX)) resolve();
     });
   });
-  return server;
 }
 
 async function startDevelopment(): Promise<void> {
